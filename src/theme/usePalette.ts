@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+
+import { lightPalette, type Palette } from './palette';
+
+export const PaletteContext = createContext<Palette>(lightPalette);
+
+export function usePalette(): Palette {
+  return useContext(PaletteContext);
+}
