@@ -15,9 +15,13 @@ export function distanceM(from: LatLng, to: LatLng): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(halfLat ** 2 + cosines * halfLng ** 2));
 }
 
-export function nearestFirst<T extends LatLng>(points: readonly T[], from: LatLng): T[] {
-  return points
-    .map((point) => ({ point, metres: distanceM(from, point) }))
+export function nearestFirst<T>(
+  items: readonly T[],
+  from: LatLng,
+  pointOf: (item: T) => LatLng,
+): T[] {
+  return items
+    .map((item) => ({ item, metres: distanceM(from, pointOf(item)) }))
     .sort((a, b) => a.metres - b.metres)
-    .map(({ point }) => point);
+    .map(({ item }) => item);
 }

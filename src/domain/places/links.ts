@@ -1,0 +1,24 @@
+import type { Place } from './types';
+
+const DASH = '[\\s.)\\-‐-―]{0,3}';
+const PHONE_NUMBER = new RegExp(
+  `(?:\\+82${DASH}|\\b0)\\d{1,3}${DASH}\\d{3,4}${DASH}\\d{4}\\b|\\b1[5-8]\\d{2}${DASH}\\d{4}\\b`,
+);
+
+/** Sources write several numbers, ranges and notes in one field; only the first number is dialled. */
+export function phoneLink(phoneText: string): string | null {
+  const number = PHONE_NUMBER.exec(phoneText)?.[0];
+  return number ? `tel:${number.replace(/[^\d+]/g, '')}` : null;
+}
+
+/** The system's own link to its map app. */
+export function mapLink(
+  { name, lat, lng }: Pick<Place, 'name' | 'lat' | 'lng'>,
+  platform: string,
+): string {
+  // A bracket would end a geo: label, and encodeURIComponent lets brackets through.
+  const label = encodeURIComponent(name).replaceAll('(', '%28').replaceAll(')', '%29');
+  return platform === 'ios'
+    ? `maps:?ll=${lat},${lng}&q=${label}`
+    : `geo:${lat},${lng}?q=${lat},${lng}(${label})`;
+}
