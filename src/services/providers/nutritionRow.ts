@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { FoodNutrition, FoodOrigin } from '@/domain/food';
 
-import { idField, nameField, textField } from './fields';
+import { fieldFrom, idField, nameField, textField } from './fields';
 
 export const ORIGIN_CODES: Record<Exclude<FoodOrigin, 'unknown'>, string> = {
   homeAnalysed: '1',
@@ -25,16 +25,14 @@ const THOUSANDS_COMMAS = /,(?=\d{3})/g;
 /** The table cuts a weight to five characters, so its unit may be half there or gone. */
 const WEIGHT = /^\d+\.?\d*\s*(g|ml?)?$/i;
 
-const weightField = textField.transform((text) => {
+const weightField = fieldFrom((text) => {
   const weight = text.replace(THOUSANDS_COMMAS, '');
   return (WEIGHT.test(weight) && parseFloat(weight)) || BASIS_G;
 });
 
-const amountField = textField
-  .transform((text) =>
-    text === '' || text === '-' ? null : Number(text.replace(THOUSANDS_COMMAS, '')),
-  )
-  .pipe(z.number().nonnegative().nullable());
+const amountField = fieldFrom((text) =>
+  text === '' || text === '-' ? null : Number(text.replace(THOUSANDS_COMMAS, '')),
+).refine((amount) => amount === null || (amount >= 0 && amount < Infinity));
 
 const foodRow = z.object({
   foodCd: idField,
