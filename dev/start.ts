@@ -58,12 +58,12 @@ async function runExpo(port: number, portalAddress: string): Promise<number> {
 }
 
 async function main(): Promise<void> {
-  const { PORT, BAPGIL_DATA, INIT_CWD = '' } = process.env;
-  const port = parsePort(PORT?.trim() || DEFAULT_PORT);
+  const port = parsePort(process.env.PORT?.trim() || DEFAULT_PORT);
   await assertFree(port);
 
   // npm runs scripts in the project's root; INIT_CWD is where the command was typed.
-  const folder = BAPGIL_DATA && resolve(INIT_CWD, BAPGIL_DATA);
+  const given = process.env.BAPGIL_DATA;
+  const folder = given && resolve(process.env.INIT_CWD ?? '', given);
   const portal = await startPortal({
     data: folder ? readDataSet(folder) : createSample(new Date()),
   });

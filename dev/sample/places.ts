@@ -59,7 +59,7 @@ function relistedRestaurants(): Row[] {
     if (index % 4 !== 0) return [];
     const name = index % 8 === 0 ? `주식회사 ${place.name}` : `${place.name} 본점`;
     const address = streetAddress(place.district, index);
-    return storeRow({ ...offsetBy(place, 6, -4), name, address, industry: place.category });
+    return [storeRow({ ...offsetBy(place, 6, -4), name, address, industry: place.category })];
   });
 }
 
