@@ -7,6 +7,8 @@ export interface Codec<T> {
 export interface CacheSlot<T> {
   key: string;
   codec: Codec<T>;
+  /** Never dropped for another entry, and by `makeRoom` only when nothing else is left. */
+  isPinned?: boolean;
 }
 
 /** Something that a source gives and the cache keeps. */
@@ -38,6 +40,8 @@ export interface Cache {
   /** Makes all that is stored due for a refresh, across restarts, and deletes nothing. */
   expireAll(): Promise<void>;
   keys(prefix: string): Promise<string[]>;
+  /** Drops the entries whose keys start with the prefix. */
+  remove(prefix: string): Promise<void>;
   usage(): Promise<CacheUsage>;
   /** Drops some of the least recently used entries. False when nothing was left to drop. */
   makeRoom(): Promise<boolean>;
