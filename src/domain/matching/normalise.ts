@@ -1,3 +1,6 @@
+import { SPELLINGS } from './knowledge/spellings';
+import { createWordFinder, keysByWord } from './words';
+
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\u3164\ufeff]/g;
@@ -15,4 +18,27 @@ export function plainText(text: string): string {
 export function foldText(text: string): string {
   if (ALREADY_FOLDED.test(text)) return text;
   return plainText(text.replace(/\s+/g, '').toLowerCase());
+}
+
+const PUNCTUATION = /[^가-힣a-z0-9]+/g;
+
+/** Folded, and cut down to Hangul, Latin letters and digits. */
+export function bareText(text: string): string {
+  return ALREADY_FOLDED.test(text) ? text : foldText(text).replace(PUNCTUATION, '');
+}
+
+const STANDARD_SPELLING = keysByWord(SPELLINGS);
+// The standard forms are found too, so that no variant is seen inside one: 샤브 in 샤브샤브.
+const findSpellings = createWordFinder([...STANDARD_SPELLING.keys(), ...Object.keys(SPELLINGS)]);
+
+/** The form in which dish names are looked up: bare, with one spelling for each word. */
+export function dishKey(text: string): string {
+  const bare = bareText(text);
+  let key = '';
+  let copied = 0;
+  for (const { word, start, end } of findSpellings(bare)) {
+    key += bare.slice(copied, start) + (STANDARD_SPELLING.get(word) ?? word);
+    copied = end;
+  }
+  return key + bare.slice(copied);
 }

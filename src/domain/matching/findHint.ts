@@ -1,0 +1,36 @@
+import type { Category } from '@/domain/places/types';
+
+import { addedNames, type DishBook } from './dishBook';
+import { NOT_HINTS } from './knowledge/shops';
+import { FALSE_FRIENDS } from './knowledge/similarDishes';
+import { dishKey } from './normalise';
+import { readDish } from './readDish';
+import type { DishMatch, Matcher } from './types';
+import { createWordFinder, listOf, setOf } from './words';
+
+const IGNORED = setOf(NOT_HINTS);
+/** "Specialist": left in, it would make 김치전 of 김치전문점. */
+const SPECIALIST = '전문';
+const BAKED_GOODS = '빵 및 과자류';
+
+/** Any café sells drinks, and one called 국수나무 sells no noodles. */
+function suits({ course, food }: DishMatch, category: Category): boolean {
+  if (course === 'drink') return false;
+  return category === 'restaurant' || course === 'sweet' || food.group === BAKED_GOODS;
+}
+
+export function createHintFinder(book: DishBook, tableNames: string[]): Matcher['findHint'] {
+  const names = tableNames.concat(addedNames(), listOf(FALSE_FRIENDS));
+  const findDishWords = createWordFinder(names);
+
+  return (shopName, category) => {
+    const sign = dishKey(shopName).replace(SPECIALIST, ' ');
+    const words = findDishWords(sign).filter(({ word }) => !IGNORED.has(word));
+    // Of words that run together the last is the head, so the search goes from the right.
+    for (const { end } of words.reverse()) {
+      const match = readDish(book, sign.slice(0, end), category);
+      if (match && suits(match, category)) return match;
+    }
+    return null;
+  };
+}

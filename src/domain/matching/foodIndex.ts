@@ -1,0 +1,100 @@
+import type { FoodNutrition } from '@/domain/food';
+
+import { addTo, memoise } from './collections';
+import { FAMILY_ENDINGS } from './knowledge/productFamilies';
+import { UNSERVED_ROWS } from './knowledge/rows';
+import { dishKey } from './normalise';
+import { readProductName } from './productName';
+import { familyNames, familyOf, rowNames } from './rowNames';
+import type { Pause } from './types';
+import { anyOf, listOf } from './words';
+
+type RowGroups = Map<string, FoodNutrition[]>;
+
+export interface FoodIndex {
+  /** Every row that goes by a name, chains' products included. */
+  rowsNamed(name: string): FoodNutrition[];
+  /** The rows filed under a name, such as 갈치조림_무 under 갈치조림. */
+  rowsUnder(name: string): FoodNutrition[];
+  /** Every name but those of chains' products. */
+  dishNames(): string[];
+  rowsByBrand: ReadonlyMap<string, FoodNutrition[]>;
+}
+
+const UNSERVED = anyOf(UNSERVED_ROWS);
+const EXTRA_ENDINGS = new Map(Object.entries(FAMILY_ENDINGS));
+const SLICE_LENGTH = 1000;
+
+async function inSlices<Item>(
+  items: readonly Item[],
+  pause: Pause,
+  visit: (item: Item) => void,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += SLICE_LENGTH) {
+    items.slice(start, start + SLICE_LENGTH).forEach(visit);
+    await pause();
+  }
+}
+
+/** Chains fill most of the table, so a family's products are only named once it is asked for. */
+function indexProducts(rowsByFamily: RowGroups): (name: string) => FoodNutrition[] {
+  const keyOf = memoise(dishKey);
+  const productsOf = memoise((family: string) => {
+    const products: RowGroups = new Map();
+    for (const food of rowsByFamily.get(family) ?? []) {
+      addTo(products, keyOf(readProductName(food.foodName).product), food);
+    }
+    return products;
+  });
+
+  const byLastLetter = new Map<string, { ending: string; family: string }[]>();
+  for (const family of rowsByFamily.keys()) {
+    const endings = new Set([...familyNames(family), ...listOf(EXTRA_ENDINGS.get(family) ?? '')]);
+    for (const ending of endings) addTo(byLastLetter, ending.slice(-1), { ending, family });
+  }
+
+  return (name) =>
+    (byLastLetter.get(name.slice(-1)) ?? [])
+      .filter(({ ending }) => name.endsWith(ending))
+      .flatMap(({ family }) => productsOf(family).get(name) ?? []);
+}
+
+export async function buildFoodIndex(
+  foods: readonly FoodNutrition[],
+  pause: Pause,
+): Promise<FoodIndex> {
+  const dishRows: RowGroups = new Map();
+  const rowsByFamily: RowGroups = new Map();
+  const rowsByBrand: RowGroups = new Map();
+  await inSlices(foods, pause, (food) => {
+    if (food.origin !== 'chain') return addTo(dishRows, food.foodName, food);
+    addTo(rowsByFamily, familyOf(food.foodName), food);
+    if (food.brand !== null) addTo(rowsByBrand, food.brand, food);
+  });
+
+  const byName = new Map<string, string[]>();
+  const byFamily = new Map<string, string[]>();
+  await inSlices([...dishRows.keys()], pause, (foodName) => {
+    if (UNSERVED.test(foodName)) return;
+    rowNames(foodName).forEach((name) => addTo(byName, name, foodName));
+    const family = familyOf(foodName);
+    if (family !== foodName) familyNames(family).forEach((name) => addTo(byFamily, name, foodName));
+  });
+
+  const chainFamilies = new Map<string, string[]>();
+  for (const family of rowsByFamily.keys()) {
+    for (const name of familyNames(family)) addTo(chainFamilies, name, family);
+  }
+
+  const productsNamed = indexProducts(rowsByFamily);
+  const rowsOf = (keys: string[] | undefined, groups: RowGroups): FoodNutrition[] | undefined =>
+    keys?.flatMap((key) => groups.get(key) ?? []);
+
+  return {
+    rowsNamed: (name) => productsNamed(name).concat(rowsOf(byName.get(name), dishRows) ?? []),
+    rowsUnder: (name) =>
+      rowsOf(byFamily.get(name), dishRows) ?? rowsOf(chainFamilies.get(name), rowsByFamily) ?? [],
+    dishNames: () => [...byName.keys(), ...byFamily.keys(), ...chainFamilies.keys()],
+    rowsByBrand,
+  };
+}

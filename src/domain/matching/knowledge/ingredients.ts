@@ -1,0 +1,20 @@
+import type { Words } from '../words';
+
+// 소 by itself would also be found in 소금 and 채소, so beef is known by what follows it.
+export const BEEF: Words = `
+  한우 소고기 암소 와규 육우 비프 투뿔 차돌 우삼겹 양지 사태 소머리 소갈비 소생 소양념 소왕 소석 소등심 소불고기`;
+export const PORK: Words =
+  '돼지 퇘지 한돈 흑돈 백돈 포크 이베리코 삼겹 오겹 목살 목심 항정 제육 돈갈비 돈육';
+export const CHICKEN: Words = '닭 치킨 오골계 영계';
+export const LAMB: Words = '양갈비 양고기 양다리 양등심 양꼬치 램 염소';
+export const SHELLFISH: Words = `
+  해물 삼선 새우 대하 오징어 낙지 문어 주꾸미 꽃게 홍게 대게 게살 크랩 랍스터 조개 바지락 백합 홍합 가리비 관자
+  전복 꼬막`;
+export const FISH: Words = `
+  생선 고등어 갈치 삼치 꽁치 조기 굴비 가자미 임연수 장어 연어 참치 광어 넙치 우럭 도미 옥돔 민어 병어 전어 청어
+  대구 동태 명태 황태 북어 코다리 아귀 가오리 홍어 메기 붕어 도루묵 도다리 서대 전갱이 복어 복찜`;
+
+/** What makes a grill, braise or stir-fry a main dish and not a side. */
+export const MAIN_INGREDIENTS: Words = `
+  ${BEEF} ${PORK} ${CHICKEN} ${LAMB} ${SHELLFISH} ${FISH}
+  고기 갈비 오리 등심 안심 갈매기 곱창 대창 막창 내장 족발 수육 순대 스테이크`;

@@ -1,0 +1,84 @@
+import { NUTRIENTS, type FoodNutrition } from '@/domain/food';
+
+/** One person's restaurant portion, in grams or millilitres. */
+export const TYPICAL_PORTIONS_G = {
+  soup: 600,
+  stew: 400,
+  noodles: 600,
+  pasta: 400,
+  riceBowl: 400,
+  riceRoll: 250,
+  plainRice: 210,
+  grill: 200,
+  braise: 300,
+  plate: 200,
+  friedChicken: 300,
+  pizza: 250,
+  sandwich: 200,
+  sideDish: 100,
+  bread: 100,
+  cake: 120,
+  biscuit: 40,
+  iceCream: 120,
+  shavedIce: 400,
+  drink: 400,
+} as const;
+export type PortionKind = keyof typeof TYPICAL_PORTIONS_G;
+
+/** Anything heavier is for sharing. */
+const LARGEST_PORTIONS_G: Record<PortionKind, number> = {
+  soup: 1200,
+  stew: 1000,
+  noodles: 1100,
+  pasta: 750,
+  riceBowl: 900,
+  riceRoll: 500,
+  plainRice: 350,
+  grill: 400,
+  braise: 650,
+  plate: 500,
+  friedChicken: 500,
+  pizza: 400,
+  sandwich: 500,
+  sideDish: 400,
+  bread: 250,
+  cake: 250,
+  biscuit: 140,
+  iceCream: 470,
+  shavedIce: 600,
+  drink: 1000,
+};
+
+/** The share of a typical portion under which a weight is a taste, or a home or school helping. */
+const SMALLEST_SHARE = { weighedInRestaurant: 0.5, other: 0.75 };
+const PLACEHOLDER_G = 100;
+
+export function hasRealWeight(food: FoodNutrition): boolean {
+  return food.servingG !== PLACEHOLDER_G;
+}
+
+function smallestPortion({ origin }: FoodNutrition, kind: PortionKind): number {
+  // A chain sells the item at that weight, however small, except that pizza is listed by the slice.
+  if (origin === 'chain' && kind !== 'pizza') return 0;
+  if (origin !== 'restaurantAnalysed') return TYPICAL_PORTIONS_G[kind] * SMALLEST_SHARE.other;
+  return kind === 'drink' ? 0 : TYPICAL_PORTIONS_G[kind] * SMALLEST_SHARE.weighedInRestaurant;
+}
+
+export function isOnePortion(food: FoodNutrition, kind: PortionKind): boolean {
+  return (
+    hasRealWeight(food) &&
+    food.servingG >= smallestPortion(food, kind) &&
+    food.servingG <= LARGEST_PORTIONS_G[kind]
+  );
+}
+
+const AMOUNTS = [...NUTRIENTS, 'carbsG'] as const;
+
+export function toTypicalPortion(food: FoodNutrition, kind: PortionKind): FoodNutrition {
+  const portion = { ...food, servingG: TYPICAL_PORTIONS_G[kind] };
+  for (const field of AMOUNTS) {
+    const amount = food[field];
+    if (amount !== null) portion[field] = (amount * portion.servingG) / food.servingG;
+  }
+  return portion;
+}

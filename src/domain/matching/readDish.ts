@@ -1,0 +1,89 @@
+import type { Category } from '@/domain/places/types';
+
+import { memoise } from './collections';
+import { asSimilar, everydayName, type DishBook } from './dishBook';
+import { CAFE_HEAD_WORDS } from './knowledge/cafeHeadWords';
+import { HEAD_WORDS, NO_DISH } from './knowledge/headWords';
+import { MAIN_INGREDIENTS } from './knowledge/ingredients';
+import { PLAIN_MODIFIERS } from './knowledge/menuWords';
+import { FALSE_FRIENDS, SIMILAR_IN_CAFES, SIMILAR_IN_RESTAURANTS } from './knowledge/similarDishes';
+import type { DishMatch } from './types';
+import { anyOf, endingsOf, keysByWord, listOf, setOf, type WordTable } from './words';
+
+const HEADS = new Map(Object.entries({ ...HEAD_WORDS, ...CAFE_HEAD_WORDS }));
+const STOPS = setOf(FALSE_FRIENDS);
+const PLAIN = anyOf(PLAIN_MODIFIERS, 'g');
+const MAIN_INGREDIENT = anyOf(MAIN_INGREDIENTS);
+const IN_CAFES = keysByWord(SIMILAR_IN_CAFES);
+const IN_RESTAURANTS = keysByWord(SIMILAR_IN_RESTAURANTS);
+
+/** One syllable is too little to go on: the 무 of 무농약 is no radish. */
+const INGREDIENT_LENGTH = { shortest: 2, longest: 5 };
+
+const cuesOf = memoise((table: WordTable) =>
+  Object.entries(table).map(([dish, words]) => ({ dish, words: listOf(words) })),
+);
+
+/** Undefined where no word points anywhere, and null where one rules every row out. */
+function byCue(book: DishBook, cues: WordTable, text: string): DishMatch | null | undefined {
+  for (const { dish, words } of cuesOf(cues)) {
+    if (!words.some((word) => text.includes(word))) continue;
+    if (dish === NO_DISH) return null;
+    const match = book(dish);
+    if (match) return match;
+  }
+  return undefined;
+}
+
+/** Skips the words between an ingredient and the head: 바지락손칼국수 is 바지락칼국수. */
+function byIngredient(book: DishBook, modifiers: string, head: string): DishMatch | null {
+  for (let length = INGREDIENT_LENGTH.longest; length >= INGREDIENT_LENGTH.shortest; length--) {
+    for (let start = 0; start + length <= modifiers.length; start++) {
+      const match = book(modifiers.slice(start, start + length) + head);
+      if (match) return length === modifiers.length ? match : asSimilar(match);
+    }
+  }
+  return null;
+}
+
+/** 오리버섯구이 is no plate of mushrooms. */
+function dropsTheMeat(match: DishMatch, modifiers: string): boolean {
+  return (
+    match.course === 'side' &&
+    !match.dishName.endsWith('전') &&
+    MAIN_INGREDIENT.test(modifiers) &&
+    !MAIN_INGREDIENT.test(match.dishName)
+  );
+}
+
+/**
+ * A Korean dish name ends in its head word, so only endings are looked up, longest first. What
+ * comes before the ending, and any bracketed `note`, then picks among the kinds of that dish.
+ */
+export function readDish(
+  book: DishBook,
+  name: string,
+  category: Category,
+  note = '',
+): DishMatch | null {
+  const localNames = category === 'restaurant' ? IN_RESTAURANTS : IN_CAFES;
+  for (const head of endingsOf(name)) {
+    const localName = localNames.get(head);
+    const plain = localName ? asSimilar(book(localName)) : book(head);
+    if (!plain && STOPS.has(head)) return null;
+    if (head === name && plain?.closeness === 'same') return plain;
+
+    const cues = HEADS.get(head) ?? HEADS.get(everydayName(head));
+    if (!plain && !cues) continue;
+    const cued = cues && byCue(book, cues, `${note} ${name}`);
+    if (cued === null) return null;
+
+    const modifiers = name.slice(0, -head.length).replace(PLAIN, '');
+    const match =
+      asSimilar(cued ?? null) ??
+      byIngredient(book, modifiers, head) ??
+      (modifiers === '' ? plain : asSimilar(plain));
+    if (match && !dropsTheMeat(match, modifiers)) return match;
+  }
+  return null;
+}
