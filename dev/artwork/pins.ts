@@ -60,9 +60,9 @@ const PINS: Record<MapMarker['kind'], { art: string; reach?: number }> = {
   'hint-caution': { art: hintPin('caution'), reach: 8 },
   unscored: { art: outlined(disc(5), palette.neutral.fill, 1.5), reach: 7.5 },
   waiting: {
-    art: `${outlined(disc(6), WHITE, 1)}
-      <circle r="4.7" fill="none" stroke="${palette.secondary}" stroke-width="1.5"
-        pathLength="12" stroke-dasharray="0.8 1.2"/>`,
+    art: `<circle r="5.5" fill="none" stroke="${WHITE}" stroke-opacity="0.75" stroke-width="3"/>
+      <circle r="5.5" fill="none" stroke="${palette.secondary}" stroke-width="1.6"
+        pathLength="12" stroke-dasharray="0.9 1.1"/>`,
     reach: 8,
   },
   destination: {
