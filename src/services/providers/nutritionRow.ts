@@ -30,9 +30,11 @@ const weightField = fieldFrom((text) => {
   return (WEIGHT.test(weight) && parseFloat(weight)) || BASIS_G;
 });
 
-const amountField = fieldFrom((text) =>
-  text === '' || text === '-' ? null : Number(text.replace(THOUSANDS_COMMAS, '')),
-).refine((amount) => amount === null || (amount >= 0 && amount < Infinity));
+const amountField = fieldFrom((text) => {
+  if (text === '' || text === '-') return null;
+  const amount = Number(text.replace(THOUSANDS_COMMAS, ''));
+  return Number.isFinite(amount) && amount >= 0 ? amount : undefined;
+});
 
 const foodRow = z.object({
   foodCd: idField,
