@@ -5,7 +5,7 @@ import type { Ledger } from './ledger';
 import { bytesHeld, forgetLeastUsed, ROOM_STEP_BYTES, sweep } from './space';
 
 /** Android's database is raised to 64 MB, which leaves room for its own overhead and for stars. */
-export const CACHE_BOUND_BYTES = 24_000_000;
+const CACHE_BOUND_BYTES = 24_000_000;
 
 /** If freeing the entry's size this often does not help, room was not what the disk lacked. */
 const ROOM_ATTEMPTS = 3;

@@ -69,8 +69,10 @@ export async function walkPages(walk: Walk): Promise<FoodNutrition[]> {
     );
     if (missing.length === 0) return distinctFoods(pages);
 
+    // The first page goes alone, because its count says which others there are.
+    const next = missing.slice(0, missing[0] === 1 ? 1 : PAGES_AT_ONCE);
+    const fetches = next.map((number) => fetchPage(walk, number));
     // A page that arrives beside a failed one has been paid for, so it is waited for and kept.
-    const fetches = missing.slice(0, PAGES_AT_ONCE).map((number) => fetchPage(walk, number));
     await Promise.allSettled(fetches);
     await Promise.all(fetches);
   }
