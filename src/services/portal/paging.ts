@@ -49,6 +49,11 @@ export async function listAll<T>(
       throw new SourceFailure('unreadable');
     }
 
+    // A row from an earlier page means that the list has shifted, and some other row may be lost.
+    if (readings.some(({ id }) => id !== null && readingsById.has(id))) {
+      unidentified.push({ outcome: 'bad', id: null, item: null });
+    }
+
     const idsBefore = readingsById.size;
     for (const reading of readings) {
       if (reading.id === null) unidentified.push(reading);

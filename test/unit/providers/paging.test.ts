@@ -14,10 +14,17 @@ async function list(...pages) {
 }
 
 test('pages to the end and no further, dropping a repeated id', async () => {
-  expect(await list(storePage(rows(1, 2), 4), storePage(rows(2, 3), 4))).toEqual({
+  expect(await list(storePage(rows(1, 1), 4), storePage(rows(2, 3), 4))).toEqual({
     ids: ['store:1', 'store:2', 'store:3'],
     skippedIds: [],
     calls: 2,
+  });
+});
+
+test('a row repeated on a later page is dropped, and reported as one unknown row missed', async () => {
+  expect(await list(storePage(rows(1, 2), 4), storePage(rows(2, 3), 4))).toMatchObject({
+    ids: ['store:1', 'store:2', 'store:3'],
+    skippedIds: [null],
   });
 });
 
