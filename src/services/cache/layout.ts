@@ -24,7 +24,7 @@ export const headSchema = z.object({
 });
 export type Head = z.infer<typeof headSchema>;
 
-export type Row = [key: string, text: string];
+type Row = [key: string, text: string];
 
 function sizeOfRow([key, text]: Row): number {
   return new TextEncoder().encode(key + text).length;
