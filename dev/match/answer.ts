@@ -26,7 +26,8 @@ function dishAnswer(match: DishMatch | null): Answer {
 export function answer(matcher: Matcher, { kind, name, category }: Question): Answer {
   if (kind === 'menu') return dishAnswer(matcher.matchDish(name, category));
   const brand = matcher.findChain(name, category);
-  if (brand === null) return dishAnswer(matcher.findHint(name, category));
-  const dishScores = matcher.chainMenu(brand).flatMap(({ match }) => scoreDish(match.food) ?? []);
+  const products = brand === null ? [] : matcher.chainMenu(brand);
+  if (products.length === 0) return dishAnswer(matcher.findHint(name, category));
+  const dishScores = products.flatMap(({ match }) => scoreDish(match.food) ?? []);
   return { brand, ...(scorePlace(dishScores) ?? NO_SCORES) };
 }

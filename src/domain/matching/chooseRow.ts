@@ -3,7 +3,7 @@ import { median } from '@/domain/numbers';
 import { mealRatio } from '@/domain/scoring/score';
 
 import { compareText, groupBy, lowestBy } from './collections';
-import { hasRealWeight } from './portions';
+import { hasRealWeight, TYPICAL_PORTIONS_G } from './portions';
 import { serve, type Serving } from './serve';
 
 const ORIGIN_ORDER: readonly FoodOrigin[] = [
@@ -17,21 +17,8 @@ const ORIGIN_ORDER: readonly FoodOrigin[] = [
   'chain',
 ];
 
-const PURE_FAT_KCAL_PER_G = 9;
-/** Seasoned soups have 1.3 mg or more; broth that has had no salt has well under this. */
-const SALTED_FROM_MG_PER_G = 0.6;
-
-/** False for a row with a slipped figure, such as more sugar than food. */
-export function isPossible({ servingG, sugarsG, satFatG, energyKcal }: FoodNutrition): boolean {
-  return (
-    (sugarsG ?? 0) + (satFatG ?? 0) <= servingG &&
-    (energyKcal ?? 0) <= servingG * PURE_FAT_KCAL_PER_G
-  );
-}
-
-export function isSalted({ sodiumMg, servingG }: FoodNutrition): boolean {
-  return sodiumMg === null || sodiumMg >= servingG * SALTED_FROM_MG_PER_G;
-}
+/** A chain's mini or litre size, as a multiple of the typical portion, is not another shop's. */
+const ORDINARY_SIZE = { from: 0.3, to: 1.25 };
 
 /** Few chains give cholesterol: counting it would let those few speak for all. */
 function countBlanks(food: FoodNutrition): number {
@@ -40,24 +27,23 @@ function countBlanks(food: FoodNutrition): number {
 }
 
 /** The serving nearest the median of every nutrient. */
-export function typicalOf<Item extends Serving>(servings: readonly Item[]): Item | undefined {
+function typicalOf(servings: readonly Serving[]): Serving | undefined {
   if (servings.length < 2) return servings[0];
   const middles = NUTRIENTS.map((nutrient) =>
     median(servings.map(({ food }) => food[nutrient] ?? 0)),
   );
-  const distance = ({ food }: Item): number =>
+  const distance = ({ food }: Serving): number =>
     NUTRIENTS.reduce(
       (sum, nutrient, index) =>
         sum + mealRatio(nutrient, Math.abs((food[nutrient] ?? 0) - (middles[index] ?? 0))),
       0,
     );
-  return lowestBy(servings, (serving) => Math.round(distance(serving) * 1e6)).sort(
-    heaviestFirst,
-  )[0];
+  const nearest = lowestBy(servings, (serving) => Math.round(distance(serving) * 1e6));
+  return nearest.sort((a, b) => heaviestFirst(a.food, b.food))[0];
 }
 
 /** A total order, so that the table's own order never decides. */
-export function heaviestFirst({ food: a }: Serving, { food: b }: Serving): number {
+export function heaviestFirst(a: FoodNutrition, b: FoodNutrition): number {
   return (
     (b.energyKcal ?? 0) - (a.energyKcal ?? 0) ||
     compareText(a.foodName, b.foodName) ||
@@ -65,12 +51,30 @@ export function heaviestFirst({ food: a }: Serving, { food: b }: Serving): numbe
   );
 }
 
+/** The weight of a chain's whole cake says as little about a portion as the placeholder does. */
+function isWeighed({ food, portion }: Serving, row: FoodNutrition): boolean {
+  return food.origin === 'chain' ? portion === 'stated' : hasRealWeight(row);
+}
+
+function isOddSize({ food, kind }: Serving): boolean {
+  const size = food.servingG / TYPICAL_PORTIONS_G[kind];
+  return food.origin === 'chain' && (size < ORDINARY_SIZE.from || size > ORDINARY_SIZE.to);
+}
+
 /** The one serving that stands for all the rows of a name. */
 export function chooseRow(rows: readonly FoodNutrition[]): Serving | undefined {
-  const weighed = lowestBy(rows.filter(isPossible), (food) => Number(!hasRealWeight(food)));
-  const complete = lowestBy(weighed, countBlanks);
-  const best = lowestBy(complete, ({ origin }) => ORIGIN_ORDER.indexOf(origin));
+  const believable = rows.flatMap((row) => {
+    const serving = serve(row);
+    return serving ? { row, serving } : [];
+  });
+  const weighed = lowestBy(believable, ({ row, serving }) => Number(!isWeighed(serving, row)));
+  const complete = lowestBy(weighed, ({ row }) => countBlanks(row));
+  const preferred = lowestBy(complete, ({ row }) => ORIGIN_ORDER.indexOf(row.origin));
+  const best = lowestBy(
+    preferred.map(({ serving }) => serving),
+    (serving) => Number(isOddSize(serving)),
+  );
   // One vote for each brand, however many sizes it lists.
-  const byBrand = groupBy(best.map(serve), ({ food }) => food.brand);
+  const byBrand = groupBy(best, ({ food }) => food.brand);
   return typicalOf([...byBrand.values()].flatMap((servings) => typicalOf(servings) ?? []));
 }

@@ -1,8 +1,9 @@
 import type { FoodNutrition } from '@/domain/food';
 
-import { chooseRow, isSalted } from './chooseRow';
+import { chooseRow } from './chooseRow';
 import type { FoodIndex } from './foodIndex';
 import { SALTED_AT_TABLE } from './knowledge/dishKinds';
+import { LEAST_SODIUM } from './knowledge/rows';
 import { SIMILAR_DISHES, VAGUE_NAMES } from './knowledge/similarDishes';
 import { SYNONYMS } from './knowledge/synonyms';
 import type { DishMatch } from './types';
@@ -14,11 +15,16 @@ export type DishBook = (name: string) => DishMatch | null;
 const OTHER_NAMES = new Map(Object.entries(SYNONYMS));
 const EVERYDAY_NAMES = keysByWord(SYNONYMS);
 const STAND_INS = keysByWord(SIMILAR_DISHES);
+const SODIUM_FLOORS = new Map(Object.entries(LEAST_SODIUM));
 const VAGUE = setOf(VAGUE_NAMES);
 const SALTED_BY_DINER = anyOf(SALTED_AT_TABLE);
 
 export function everydayName(name: string): string {
   return EVERYDAY_NAMES.get(name) ?? name;
+}
+
+export function standInFor(name: string): string | undefined {
+  return STAND_INS.get(name) ?? STAND_INS.get(everydayName(name));
 }
 
 /** The names that the tables in knowledge/ add to those of the rows. */
@@ -39,31 +45,51 @@ export function asSimilar(match: DishMatch | null): DishMatch | null {
 function matchRows(name: string, rows: FoodNutrition[]): DishMatch | null {
   if (rows.length === 0) return null;
   const dishName = everydayName(name);
-  const isSaltedAtTable = SALTED_BY_DINER.test(dishName);
-  const serving = chooseRow(isSaltedAtTable ? rows.filter(isSalted) : rows);
-  return serving ? { ...serving, dishName, closeness: 'same', isSaltedAtTable } : null;
+  const floor = (SODIUM_FLOORS.get(dishName) ?? 0) / 100;
+  const serving = chooseRow(
+    rows.filter(({ sodiumMg, servingG }) => (sodiumMg ?? Infinity) >= servingG * floor),
+  );
+  if (!serving) return null;
+  const { food, portion, course } = serving;
+  return {
+    food,
+    portion,
+    course,
+    dishName,
+    closeness: 'same',
+    isSaltedAtTable: SALTED_BY_DINER.test(dishName),
+  };
 }
 
 export function createDishBook(index: FoodIndex): DishBook {
   // Only hits are kept: most questions are fragments of a name that will not come again.
   const matches = new Map<string, DishMatch>();
-  const named = (name: string): DishMatch | null => matchRows(name, index.rowsNamed(name));
 
-  /** An everyday dish comes before one chain's product of that name: 닭튀김 for 후라이드치킨. */
   function sameDish(name: string): DishMatch | null {
     const everyday = everydayName(name);
     const others = OTHER_NAMES.get(everyday);
-    if (others === undefined) return named(name);
-    const found = [...new Set([name, everyday, ...listOf(others)])].flatMap(
-      (each) => named(each) ?? [],
-    );
-    return found.find(({ food }) => food.origin !== 'chain') ?? found[0] ?? null;
+    let product: DishMatch | null = null;
+    for (const each of others ? new Set([name, everyday, ...listOf(others)]) : [name]) {
+      const rows = index.dishesNamed(each);
+      // One chain's product gives way to the everyday dish: its 후라이드 치킨 to 닭튀김.
+      if (rows.length === 0 && product) continue;
+      const match = matchRows(each, rows.concat(index.productsNamed(each)));
+      if (match && rows.length > 0) return match;
+      product ??= match;
+    }
+    // Nor can the one product that is called just 샐러드 speak for every salad.
+    return index.isFamily(name) && STAND_INS.has(name)
+      ? (asSimilar(standIn(name)) ?? product)
+      : product;
+  }
+
+  function standIn(name: string): DishMatch | null {
+    const other = standInFor(name);
+    return other === undefined ? null : lookUp(other);
   }
 
   function similarDish(name: string): DishMatch | null {
-    const standIn = STAND_INS.get(name);
-    const match = standIn === undefined ? null : lookUp(standIn);
-    return match ?? (VAGUE.has(name) ? null : matchRows(name, index.rowsUnder(name)));
+    return standIn(name) ?? (VAGUE.has(name) ? null : matchRows(name, index.rowsUnder(name)));
   }
 
   function lookUp(name: string): DishMatch | null {

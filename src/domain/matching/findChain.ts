@@ -36,7 +36,7 @@ export function createChainFinder(
   const findSigns = createWordFinder([...brands.keys(), ...listOf(NOT_BRANDS)]);
   const sellsMeals = memoise((brand: string) => {
     const rows = rowsByBrand.get(brand) ?? [];
-    return rows.filter((row) => serve(row).course === 'meal').length > rows.length / 2;
+    return rows.filter((row) => serve(row)?.course === 'meal').length > rows.length / 2;
   });
 
   function isChain(name: string, sign: FoundWord, brand: string, category: Category): boolean {

@@ -1,16 +1,15 @@
 import type { Category } from '@/domain/places/types';
 
 import { addedNames, type DishBook } from './dishBook';
-import { NOT_HINTS } from './knowledge/shops';
+import { NOT_HINTS, SIGN_DISHES, SIGN_WORDS } from './knowledge/shops';
 import { FALSE_FRIENDS } from './knowledge/similarDishes';
 import { dishKey } from './normalise';
 import { readDish } from './readDish';
 import type { DishMatch, Matcher } from './types';
-import { createWordFinder, listOf, setOf } from './words';
+import { anyOf, createWordFinder, listOf, setOf } from './words';
 
 const IGNORED = setOf(NOT_HINTS);
-/** "Specialist": left in, it would make 김치전 of 김치전문점. */
-const SPECIALIST = '전문';
+const BLANKED = anyOf(SIGN_WORDS, 'g');
 const BAKED_GOODS = '빵 및 과자류';
 
 /** Any café sells drinks, and one called 국수나무 sells no noodles. */
@@ -20,14 +19,14 @@ function suits({ course, food }: DishMatch, category: Category): boolean {
 }
 
 export function createHintFinder(book: DishBook, tableNames: string[]): Matcher['findHint'] {
-  const names = tableNames.concat(addedNames(), listOf(FALSE_FRIENDS));
+  const names = tableNames.concat(addedNames(), listOf(SIGN_DISHES), listOf(FALSE_FRIENDS));
   const findDishWords = createWordFinder(names);
 
   return (shopName, category) => {
-    const sign = dishKey(shopName).replace(SPECIALIST, ' ');
+    const sign = dishKey(shopName).replace(BLANKED, ' ');
     const words = findDishWords(sign).filter(({ word }) => !IGNORED.has(word));
     // Of words that run together the last is the head, so the search goes from the right.
-    for (const { end } of words.reverse()) {
+    for (const { end } of words.sort((a, b) => b.end - a.end)) {
       const match = readDish(book, sign.slice(0, end), category);
       if (match && suits(match, category)) return match;
     }

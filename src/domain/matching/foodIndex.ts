@@ -12,8 +12,11 @@ import { anyOf, listOf } from './words';
 type RowGroups = Map<string, FoodNutrition[]>;
 
 export interface FoodIndex {
-  /** Every row that goes by a name, chains' products included. */
-  rowsNamed(name: string): FoodNutrition[];
+  dishesNamed(name: string): FoodNutrition[];
+  /** Chains' rows, in every size. */
+  productsNamed(name: string): FoodNutrition[];
+  /** Whether chains' products are filed under a name. */
+  isFamily(name: string): boolean;
   /** The rows filed under a name, such as 갈치조림_무 under 갈치조림. */
   rowsUnder(name: string): FoodNutrition[];
   /** Every name but those of chains' products. */
@@ -86,12 +89,13 @@ export async function buildFoodIndex(
     for (const name of familyNames(family)) addTo(chainFamilies, name, family);
   }
 
-  const productsNamed = indexProducts(rowsByFamily);
   const rowsOf = (keys: string[] | undefined, groups: RowGroups): FoodNutrition[] | undefined =>
     keys?.flatMap((key) => groups.get(key) ?? []);
 
   return {
-    rowsNamed: (name) => productsNamed(name).concat(rowsOf(byName.get(name), dishRows) ?? []),
+    dishesNamed: (name) => rowsOf(byName.get(name), dishRows) ?? [],
+    productsNamed: indexProducts(rowsByFamily),
+    isFamily: (name) => chainFamilies.has(name),
     rowsUnder: (name) =>
       rowsOf(byFamily.get(name), dishRows) ?? rowsOf(chainFamilies.get(name), rowsByFamily) ?? [],
     dishNames: () => [...byName.keys(), ...byFamily.keys(), ...chainFamilies.keys()],

@@ -37,6 +37,7 @@ export function dishKey(text: string): string {
   let key = '';
   let copied = 0;
   for (const { word, start, end } of findSpellings(bare)) {
+    if (start < copied) continue;
     key += bare.slice(copied, start) + (STANDARD_SPELLING.get(word) ?? word);
     copied = end;
   }

@@ -50,7 +50,18 @@ const LARGEST_PORTIONS_G: Record<PortionKind, number> = {
 };
 
 /** The share of a typical portion under which a weight is a taste, or a home or school helping. */
-const SMALLEST_SHARE = { weighedInRestaurant: 0.5, other: 0.75 };
+const SMALLEST_SHARE = { asSold: 0.6, other: 0.7 };
+/** These come by the piece or the cup, so one that was weighed is a portion however small. */
+const PIECES = new Set<PortionKind>([
+  'sandwich',
+  'sideDish',
+  'bread',
+  'cake',
+  'biscuit',
+  'iceCream',
+  'shavedIce',
+  'drink',
+]);
 const PLACEHOLDER_G = 100;
 
 export function hasRealWeight(food: FoodNutrition): boolean {
@@ -58,10 +69,12 @@ export function hasRealWeight(food: FoodNutrition): boolean {
 }
 
 function smallestPortion({ origin }: FoodNutrition, kind: PortionKind): number {
-  // A chain sells the item at that weight, however small, except that pizza is listed by the slice.
-  if (origin === 'chain' && kind !== 'pizza') return 0;
-  if (origin !== 'restaurantAnalysed') return TYPICAL_PORTIONS_G[kind] * SMALLEST_SHARE.other;
-  return kind === 'drink' ? 0 : TYPICAL_PORTIONS_G[kind] * SMALLEST_SHARE.weighedInRestaurant;
+  const isAsSold = origin === 'chain' || origin === 'restaurantAnalysed';
+  const isPiece = PIECES.has(kind);
+  if (isPiece && (isAsSold || origin === 'homeAnalysed')) return 0;
+  return (
+    TYPICAL_PORTIONS_G[kind] * (isAsSold || isPiece ? SMALLEST_SHARE.asSold : SMALLEST_SHARE.other)
+  );
 }
 
 export function isOnePortion(food: FoodNutrition, kind: PortionKind): boolean {

@@ -1,17 +1,26 @@
 import type { Category } from '@/domain/places/types';
 
 import { memoise } from './collections';
-import { asSimilar, everydayName, type DishBook } from './dishBook';
+import { asSimilar, everydayName, standInFor, type DishBook } from './dishBook';
 import { CAFE_HEAD_WORDS } from './knowledge/cafeHeadWords';
 import { HEAD_WORDS, NO_DISH } from './knowledge/headWords';
-import { MAIN_INGREDIENTS } from './knowledge/ingredients';
-import { PLAIN_MODIFIERS } from './knowledge/menuWords';
-import { FALSE_FRIENDS, SIMILAR_IN_CAFES, SIMILAR_IN_RESTAURANTS } from './knowledge/similarDishes';
+import { FILLED_SIDES, MAIN_INGREDIENTS, UNLISTED_MEATS } from './knowledge/ingredients';
+import { PLAIN_MODIFIERS, WHOLE_WORDS } from './knowledge/menuWords';
+import {
+  FALSE_FRIENDS,
+  PLAIN_ONLY,
+  SIMILAR_IN_CAFES,
+  SIMILAR_IN_RESTAURANTS,
+} from './knowledge/similarDishes';
 import type { DishMatch } from './types';
 import { anyOf, endingsOf, keysByWord, listOf, setOf, type WordTable } from './words';
 
 const HEADS = new Map(Object.entries({ ...HEAD_WORDS, ...CAFE_HEAD_WORDS }));
 const STOPS = setOf(FALSE_FRIENDS);
+const UNBROKEN = setOf(WHOLE_WORDS);
+const NEVER_GUESSED = setOf(PLAIN_ONLY);
+const UNLISTED_MEAT = anyOf(UNLISTED_MEATS);
+const FILLED_SIDE = anyOf(FILLED_SIDES);
 const PLAIN = anyOf(PLAIN_MODIFIERS, 'g');
 const MAIN_INGREDIENT = anyOf(MAIN_INGREDIENTS);
 const IN_CAFES = keysByWord(SIMILAR_IN_CAFES);
@@ -50,7 +59,7 @@ function byIngredient(book: DishBook, modifiers: string, head: string): DishMatc
 function dropsTheMeat(match: DishMatch, modifiers: string): boolean {
   return (
     match.course === 'side' &&
-    !match.dishName.endsWith('전') &&
+    !FILLED_SIDE.test(match.dishName) &&
     MAIN_INGREDIENT.test(modifiers) &&
     !MAIN_INGREDIENT.test(match.dishName)
   );
@@ -66,23 +75,29 @@ export function readDish(
   category: Category,
   note = '',
 ): DishMatch | null {
+  if (UNLISTED_MEAT.test(name)) return book(name);
   const localNames = category === 'restaurant' ? IN_RESTAURANTS : IN_CAFES;
   for (const head of endingsOf(name)) {
+    const before = name.slice(0, -head.length);
+    if (UNBROKEN.has(before.slice(-1) + head.charAt(0))) continue;
     const localName = localNames.get(head);
     const plain = localName ? asSimilar(book(localName)) : book(head);
     if (!plain && STOPS.has(head)) return null;
     if (head === name && plain?.closeness === 'same') return plain;
 
-    const cues = HEADS.get(head) ?? HEADS.get(everydayName(head));
+    const cues =
+      HEADS.get(head) ?? HEADS.get(everydayName(head)) ?? HEADS.get(standInFor(head) ?? '');
     if (!plain && !cues) continue;
     const cued = cues && byCue(book, cues, `${note} ${name}`);
     if (cued === null) return null;
 
-    const modifiers = name.slice(0, -head.length).replace(PLAIN, '');
-    const match =
+    const modifiers = before.replace(PLAIN, '');
+    const kind =
       asSimilar(cued ?? null) ??
       byIngredient(book, modifiers, head) ??
-      (modifiers === '' ? plain : asSimilar(plain));
+      (modifiers === '' ? plain : null);
+    if (!kind && NEVER_GUESSED.has(everydayName(head))) return null;
+    const match = kind ?? asSimilar(plain);
     if (match && !dropsTheMeat(match, modifiers)) return match;
   }
   return null;

@@ -1,15 +1,18 @@
 import type { FoodNutrition } from '@/domain/food';
 
+import { isBelievable } from './believable';
 import { memoise } from './collections';
 import { KINDS_BY_ENDING, KINDS_BY_GROUP, type DishKind } from './knowledge/dishKinds';
 import { MAIN_INGREDIENTS } from './knowledge/ingredients';
 import { dishKey } from './normalise';
-import { hasRealWeight, isOnePortion, toTypicalPortion } from './portions';
+import { hasRealWeight, isOnePortion, toTypicalPortion, type PortionKind } from './portions';
 import { familyOf, rowNames } from './rowNames';
 import type { DishMatch } from './types';
 import { anyOf, endingsOf, listOf } from './words';
 
-export type Serving = Pick<DishMatch, 'food' | 'portion' | 'course'>;
+export interface Serving extends Pick<DishMatch, 'food' | 'portion' | 'course'> {
+  kind: PortionKind;
+}
 
 const MAIN_INGREDIENT = anyOf(MAIN_INGREDIENTS);
 const BY_GROUP = new Map(
@@ -22,23 +25,26 @@ const BY_ENDING = new Map(
 );
 
 const kindOfGroup = memoise((group: string) => BY_GROUP.get(dishKey(group)) ?? null);
-const kindOfFamily = memoise((family: string) => {
-  const ending = rowNames(family)
+const kindOfName = memoise((foodName: string) => {
+  const ending = rowNames(foodName)
     .flatMap(endingsOf)
     .find((each) => BY_ENDING.has(each));
   return BY_ENDING.get(ending ?? '') ?? null;
 });
 
-/** A row as one person would be served it. */
-export function serve(food: FoodNutrition): Serving {
-  const kind = kindOfFamily(familyOf(food.foodName)) ?? kindOfGroup(food.group);
-  let { portion, course }: DishKind = kind ?? { portion: 'braise', course: 'meal' };
+/** A row as one person would be served it, or null if its figures cannot be believed. */
+export function serve(row: FoodNutrition): Serving | null {
+  // A chain may call its product anything, so only the family says what it is.
+  const name = row.origin === 'chain' ? familyOf(row.foodName) : row.foodName;
+  const known = kindOfName(name) ?? kindOfGroup(row.group);
+  let { portion: kind, course }: DishKind = known ?? { portion: 'braise', course: 'meal' };
   if (course === 'byIngredient') {
-    course = MAIN_INGREDIENT.test(dishKey(food.foodName)) ? 'meal' : 'side';
-    if (course === 'side') portion = 'sideDish';
+    course = MAIN_INGREDIENT.test(dishKey(row.foodName)) ? 'meal' : 'side';
+    if (course === 'side') kind = 'sideDish';
   }
+  if (!isBelievable(row, kind)) return null;
   // With no kind to judge it by, any real weight is taken at its word.
-  return (kind ? isOnePortion(food, portion) : hasRealWeight(food))
-    ? { food, portion: 'stated', course }
-    : { food: toTypicalPortion(food, portion), portion: 'assumed', course };
+  return (known ? isOnePortion(row, kind) : hasRealWeight(row))
+    ? { food: row, portion: 'stated', course, kind }
+    : { food: toTypicalPortion(row, kind), portion: 'assumed', course, kind };
 }

@@ -12,7 +12,7 @@ export interface DishMatch {
   closeness: 'same' | 'similar';
   portion: 'stated' | 'assumed';
   course: Course;
-  /** A soup that diners salt for themselves. */
+  /** A soup that diners salt for themselves, or a dish that they dip or dress. */
   isSaltedAtTable: boolean;
 }
 

@@ -47,7 +47,7 @@ function pairAt(text: string, index: number): number {
   return (text.charCodeAt(index) << 14) ^ text.charCodeAt(index + 1);
 }
 
-/** Finds words of two characters or more, left to right and longest first, without overlaps. */
+/** Finds words of two characters or more, the longest at each position. They may overlap. */
 export function createWordFinder(words: Iterable<string>): (text: string) => FoundWord[] {
   const known = new Set(words);
   const longestByOpening = new Map<number, number>();
@@ -65,7 +65,6 @@ export function createWordFinder(words: Iterable<string>): (text: string) => Fou
         const word = text.slice(start, end);
         if (!known.has(word)) continue;
         found.push({ word, start, end });
-        start = end - 1;
         break;
       }
     }

@@ -8,7 +8,7 @@ export interface DishKind {
   course: Course | 'byIngredient';
 }
 
-/** By the end of a row's name before any `_`. The longest ending wins. */
+/** By the end of a row's name, or of a chain product's family. The longest ending wins. */
 export const KINDS_BY_ENDING: readonly [PortionKind, DishKind['course'], Words][] = [
   [
     'soup',
@@ -16,14 +16,14 @@ export const KINDS_BY_ENDING: readonly [PortionKind, DishKind['course'], Words][
     '국밥 짬뽕밥 묵밥 감자탕 마라탕 매운탕 해물탕 해신탕 꽃게탕 대구탕 오리탕 추어탕 지리',
   ],
   ['soup', 'meal', '샤브샤브 훠궈'],
-  ['stew', 'meal', '백숙 미역국 북어국 재첩국'],
+  ['stew', 'meal', '백숙 찜닭 미역국 북어국 재첩국'],
   [
     'stew',
     'side',
     '된장국 냉국 콩나물국 계란국 계란탕 무국 배추국 김치국 어묵탕 어묵국 조개탕 홍합탕',
   ],
-  ['stew', 'side', '누룽지'],
-  ['pasta', 'meal', '파스타 팟타이 분짜 우동볶음 볶음우동 리조또'],
+  ['riceBowl', 'side', '누룽지 돌솥밥'],
+  ['pasta', 'meal', '파스타 팟타이 분짜 우동볶음 볶음우동 리조또 메밀소바 메밀국수'],
   ['riceRoll', 'meal', '김밥 초밥 연어롤 튀김롤 캘리포니아롤'],
   [
     'plainRice',
@@ -32,7 +32,7 @@ export const KINDS_BY_ENDING: readonly [PortionKind, DishKind['course'], Words][
   ],
   ['plainRice', 'side', '팥밥 율무밥 연잎밥 주먹밥'],
   ['grill', 'meal', '수육 족발 머리고기 동파육'],
-  ['braise', 'meal', '닭갈비 떡볶이 라볶이 쫄볶이 김치찜'],
+  ['braise', 'meal', '닭갈비 떡볶이 라볶이 쫄볶이 김치찜 순대볶음'],
   ['friedChicken', 'meal', '닭튀김 닭다리튀김 닭강정'],
   ['plate', 'meal', '만두 월남쌈 가스 탕수육 깐풍기 라조기 난자완스 유산슬 팔보채 양장피 마파두부'],
   ['plate', 'meal', '모둠회 게장 순대 두부김치 고추잡채'],
@@ -46,8 +46,11 @@ export const KINDS_BY_ENDING: readonly [PortionKind, DishKind['course'], Words][
   ['noodles', 'meal', '물회'],
   ['pizza', 'meal', '피자'],
   ['sandwich', 'meal', '버거 샌드위치 또띠아'],
+  ['sandwich', 'side', '핫도그'],
   ['sandwich', 'sweet', '토스트 허니브레드 와플 핫케이크'],
   ['sideDish', 'side', '치즈볼 치즈스틱 삼각김밥 꼬치구이 떡강정 김구이 장조림 치즈'],
+  ['sideDish', 'side', '강된장 계란후라이 계란말이'],
+  ['sideDish', 'meal', '굴비구이'],
   ['cake', 'sweet', '케이크'],
   [
     'biscuit',
@@ -87,9 +90,10 @@ export const KINDS_BY_GROUP: Readonly<Record<string, DishKind>> = {
   '음료 및 차류': { portion: 'drink', course: 'drink' },
 };
 
-/** Soups that come to the table with little salt, for diners to add their own. */
+/** Soups that diners salt for themselves, and dishes whose salt is in a dip or sauce beside them. */
 export const SALTED_AT_TABLE: Words = `
-  설렁탕 곰탕 사골국 도가니탕 삼계탕 백숙 순대국 돼지국밥 돼지고기국밥 돼지머리국밥`;
+  설렁탕 곰탕 사골국 도가니탕 삼계탕 백숙 순대국 돼지국밥 돼지머리국밥 콩국수
+  소고기수육 머리고기 오겹살 갈매기살 차돌박이 막창구이 대창구이 곤드레밥 돌솥밥 보리밥`;
 
 /** The score knows nothing of alcohol, so it would flatter these. */
 export const ALCOHOL: Words = `

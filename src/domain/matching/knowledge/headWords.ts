@@ -1,11 +1,11 @@
 import type { WordTable } from '../words';
 
-import { BEEF, CHICKEN, FISH, LAMB, PORK, SHELLFISH } from './ingredients';
+import { BEEF, CHICKEN, FISH, PORK, SHELLFISH } from './ingredients';
 
 /** In place of a dish: with one of these words, no row is fair. */
 export const NO_DISH = 'none';
 
-const BEEF_CUT: WordTable = { [NO_DISH]: `${LAMB} ${CHICKEN} 참치`, 삼겹살: PORK };
+const BEEF_CUT: WordTable = { [NO_DISH]: `${CHICKEN} 참치`, 삼겹살: PORK };
 
 /**
  * Head word: { dish: words that point to it }. The first line with a word that is anywhere in the
@@ -23,7 +23,8 @@ export const HEAD_WORDS: Readonly<Record<string, WordTable>> = {
     우거지해장국: '시래기',
   },
   덮밥: {
-    회덮밥: '회덮밥 연어',
+    육회비빔밥: '육회',
+    회덮밥: '연어',
     멍게비빔밥: '멍게',
     제육덮밥: PORK,
     불고기덮밥: `${BEEF} 스테이크`,
@@ -32,7 +33,12 @@ export const HEAD_WORDS: Readonly<Record<string, WordTable>> = {
   밥: { 유산슬덮밥: '유산슬', 곤드레밥: '곤드레' },
   볶음밥: { 김치볶음밥: '김치', 새우볶음밥: '새우', 해물볶음밥: SHELLFISH, 소고기볶음밥: BEEF },
   솥밥: { 곤드레밥: '곤드레', 굴밥: '굴솥 굴돌솥' },
-  쌈밥: { 제육볶음: '제육 돼지 주물럭 불백', 소불고기: '불고기', 삼겹살: '삼겹' },
+  쌈밥: {
+    오삼불고기: '오삼',
+    제육볶음: '제육 돼지 주물럭 불백',
+    소불고기: '불고기',
+    삼겹살: '삼겹',
+  },
   필라프: { 새우볶음밥: '새우', 김치볶음밥: '김치' },
 
   // Noodles
@@ -60,20 +66,25 @@ export const HEAD_WORDS: Readonly<Record<string, WordTable>> = {
     로제파스타: '로제',
     크림파스타: '크림 투움바 빠네 알프레도 고르곤졸라',
     미트파스타: '라구 볼로네 볼로냐 미트',
-    토마토파스타: '토마토 뽀모도로 포모도로 아라비아 아마트리',
+    토마토파스타: '토마토 tomato 뽀모도로 포모도로 아라비아 아마트리',
     오일파스타: '오일 알리오 봉골레 엔초비 앤초비 페스토 조개 바지락 명란',
     해물파스타: SHELLFISH,
   },
   크림파스타: { 해물크림파스타: SHELLFISH },
   토마토파스타: { 해물토마토파스타: SHELLFISH },
-  리조또: { 치킨크림리조또: '크림 버섯 트러플 치킨', 스파이시해물리조또: `${SHELLFISH} 토마토` },
+  리조또: {
+    치킨크림리조또: '크림 까르보 고르곤졸라 버섯 트러플 치킨',
+    스파이시해물리조또: `${SHELLFISH} 토마토`,
+  },
 
   // Soups and stews
   곰탕: { 내장탕: '내장', 꼬리곰탕: '꼬리', 도가니탕: '도가니' },
   국: {},
   뚝배기: { 소불고기: '불고기', 해물탕: '해물 전복', 김치찌개: '김치', 된장찌개: '된장' },
   매운탕: { 메기매운탕: '메기 민물 빠가 쏘가리 잡어 잡고기', 꽃게탕: '참게' },
-  백숙: { 오리백숙: '오리' },
+  백숙: { [NO_DISH]: FISH, 오리백숙: '오리' },
+  샤브샤브: { 소고기샤브샤브: `${BEEF} 등심`, [NO_DISH]: `${SHELLFISH} ${FISH} 오리 하모` },
+  버섯샤브샤브: { 소고기샤브샤브: BEEF },
   순두부: { 해물순두부찌개: `${SHELLFISH} 짬뽕`, 초당순두부: '하얀 맑은 초당 백순두부' },
   순두부찌개: { 해물순두부찌개: `${SHELLFISH} 짬뽕` },
   전골: { 곱창전골: '곱창', 소고기전골: `${BEEF} 불고기`, 해물전골: '조개', 김치전골: '묵은지' },
@@ -81,20 +92,17 @@ export const HEAD_WORDS: Readonly<Record<string, WordTable>> = {
   지리: {},
   찌개: { 김치찌개: '김치 묵은지' },
   탕: { 조개탕: '백합 바지락', 꽃게탕: '홍게 대게', 민어매운탕: '민어', 우럭매운탕: '우럭' },
-  어탕: { 민어매운탕: '민어', [NO_DISH]: '문어 홍어 복어 방어' },
   해장국: { 선지해장국: `양평 내장 선지 ${BEEF}`, 뼈해장국: '뼈' },
 
   // Meat
   갈비: {
-    [NO_DISH]: LAMB,
     닭갈비: CHICKEN,
     돼지갈비: PORK,
     양념소갈비: '양념 이동 la',
   },
-  갈비살: { [NO_DISH]: LAMB, 돼지갈비: PORK, 양념소갈비: '양념' },
+  갈비살: { 돼지갈비: PORK, 양념소갈비: '양념' },
   갈비찜: { 돼지갈비찜: PORK, 매운갈비찜: '매운 매콤' },
   구이: {
-    [NO_DISH]: `${LAMB} 곰장어`,
     오리구이: '오리',
     소금장어구이: '장어',
     닭구이: CHICKEN,
@@ -104,40 +112,40 @@ export const HEAD_WORDS: Readonly<Record<string, WordTable>> = {
     소갈비: '갈비',
     등심구이: `${BEEF} 채끝 살치`,
     고등어구이: '생선',
-    새우구이: '대하',
   },
   갈비구이: { 돼지갈비: PORK, 양념소갈비: '양념 la', 소갈비: '갈비' },
   등심구이: BEEF_CUT,
   안심: BEEF_CUT,
-  꽃살: BEEF_CUT,
-  토마호크: BEEF_CUT,
+  살: { 등심구이: BEEF },
+  바비큐: { 훈제오리: '오리', 닭구이: CHICKEN, 돼지갈비: '등갈비 쪽갈비', 삼겹살: PORK },
   목살: { 닭구이: CHICKEN, 돼지갈비: '양념' },
   불고기: {
     오리불고기: '오리',
+    오삼불고기: '오삼',
     닭갈비: CHICKEN,
     소불고기: BEEF,
     돼지불고기: `${PORK} 고추장 연탄`,
     주꾸미볶음: '주꾸미',
-    [NO_DISH]: `${LAMB} 복불고기`,
+    [NO_DISH]: '복불고기',
   },
   삼겹살: { 고추장삼겹살: '고추장' },
   수육: {
-    [NO_DISH]: `${LAMB} 아귀 복수육 대구 오리 가오리`,
+    [NO_DISH]: '아귀 복수육 대구 오리',
     소고기수육: `${BEEF} 도가니 꼬리 소수육`,
   },
   스테이크: {
-    [NO_DISH]: `${LAMB} 두부 참치 문어 가지`,
+    [NO_DISH]: '두부 참치 문어 가지 조개',
     함박스테이크: '함박',
     연어구이: '연어',
+    오리구이: '오리',
     닭구이: CHICKEN,
     돼지고기스테이크: PORK,
     안심스테이크: '안심',
   },
-  주물럭: { 오리불고기: '오리', 소불고기: BEEF, [NO_DISH]: LAMB, 제육볶음: '주물럭' },
+  주물럭: { 오리불고기: '오리', 소불고기: BEEF, 제육볶음: '주물럭' },
   두루치기: { 오징어볶음: '오징어', 두부조림: '두부', 낙지볶음: '낙지' },
 
   // Seafood
-  간장게장: { 양념게장: '양념게장' },
   장어: { 양념장어구이: '양념 고추장' },
   장어구이: { 양념장어구이: '양념 고추장' },
   회: { [NO_DISH]: '홍어', 모둠회: `${FISH} 송어 향어 산천어 쏘가리 방어 농어 숭어 돔` },

@@ -6,9 +6,8 @@ export const BEEF: Words = `
 export const PORK: Words =
   '돼지 퇘지 한돈 흑돈 백돈 포크 이베리코 삼겹 오겹 목살 목심 항정 제육 돈갈비 돈육';
 export const CHICKEN: Words = '닭 치킨 오골계 영계';
-export const LAMB: Words = '양갈비 양고기 양다리 양등심 양꼬치 램 염소';
 export const SHELLFISH: Words = `
-  해물 삼선 새우 대하 오징어 낙지 문어 주꾸미 꽃게 홍게 대게 게살 크랩 랍스터 조개 바지락 백합 홍합 가리비 관자
+  해물 삼선 새우 오징어 낙지 문어 주꾸미 꽃게 홍게 대게 게살 크랩 랍스터 조개 바지락 백합 홍합 가리비 관자
   전복 꼬막`;
 export const FISH: Words = `
   생선 고등어 갈치 삼치 꽁치 조기 굴비 가자미 임연수 장어 연어 참치 광어 넙치 우럭 도미 옥돔 민어 병어 전어 청어
@@ -16,5 +15,12 @@ export const FISH: Words = `
 
 /** What makes a grill, braise or stir-fry a main dish and not a side. */
 export const MAIN_INGREDIENTS: Words = `
-  ${BEEF} ${PORK} ${CHICKEN} ${LAMB} ${SHELLFISH} ${FISH}
+  ${BEEF} ${PORK} ${CHICKEN} ${SHELLFISH} ${FISH}
   고기 갈비 오리 등심 안심 갈매기 곱창 대창 막창 내장 족발 수육 순대 스테이크`;
+
+/** Sides that stay the same dish whatever goes into them: 낙지파전 is still a 파전. */
+export const FILLED_SIDES: Words = '전 빈대떡 회무침 계란찜 주먹밥 스프 잡채 육회 오믈렛 그라탕';
+
+/** The table has no row for these meats, and beef or pork would be a guess. */
+export const UNLISTED_MEATS: Words =
+  '양고기 양갈비 양다리 양등심 양삼겹 램갈비 램등심 염소 사슴 토끼 말고기 곰장어';

@@ -25,3 +25,26 @@ export const ROW_NAMES: WordTable = {
 
 /** Rows that no kitchen serves: meal kits, and parts of a dish measured by themselves. */
 export const UNSERVED_ROWS: Words = '간편조리세트 소금제외 _국물 _라면만 _김치만 _용기면';
+
+/**
+ * Dish: the least sodium, in mg per 100 g, that a restaurant's has. A row with less was measured
+ * before salting or calculated from a bland recipe, and would flatter.
+ */
+export const LEAST_SODIUM: Readonly<Record<string, number>> = {
+  곰탕: 60,
+  닭백숙: 60,
+  도가니탕: 60,
+  사골국: 60,
+  삼계탕: 60,
+  설렁탕: 60,
+  갈치찌개: 130,
+  곱창전골: 130,
+  깐풍기: 150,
+  녹두빈대떡: 150,
+  미트파스타: 150,
+  탕수육: 150,
+  소금빵: 200,
+  피자: 250,
+  굴비구이: 300,
+  돼지갈비: 300,
+};

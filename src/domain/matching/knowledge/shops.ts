@@ -52,7 +52,14 @@ export const NOT_BRANDS: Words = '커피베이커리 커피베이스 커피빈�
 /** May come before a brand in a registered name. */
 export const COMPANY_WORDS: Words = '주식회사 유한회사 주 유 한국 비알코리아 비알 비케이알 카페';
 
-/** On a sign these name a kind of shop, or nothing to eat at all. */
+/** On a sign these name a kind of shop, one part of a meal, or nothing to eat at all. */
 export const NOT_HINTS: Words = `
-  안심 안창 갈매기 된장 모카 비엔나 몽블랑 맘모스 우전 세작 산자 약식 유과 다식 미음 경단 만주 라구 빠네 교자
-  소면 온면 방어 농어 계탕 어탕 탕국 김국 무국 무밥 항정 목심 티본 살치 꽃살 감튀 비냉 전병`;
+  한우 안심 안창 갈매기 맘모스 파운드 소보로 펜네 산자 약식 유과 다식 미음 경단 만주 라구 빠네 교자 오삼
+  소면 온면 방어 농어 계탕 어탕 탕국 김국 무국 무밥 항정 목심 티본 살치 꽃살 감튀 비냉
+  깍두기 쌈장 기름장 누룽지 공기밥 쌀밥 콩밥 찰밥 보리밥 계란후라이`;
+
+/** Blanked before a sign is read, or 김치전문점 would sell 김치전 and 신라면옥 라면. */
+export const SIGN_WORDS: Words = '전문 면옥 밥상 상회 창업 살롱 함박꽃 베가스';
+
+/** Looked for on signs besides the everyday dishes: a head word, and chains' products. */
+export const SIGN_DISHES: Words = '가스 호두과자 티라미수 브리또';
