@@ -1,15 +1,17 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { resolve } from 'node:path';
 
 import { readDataSet } from './data/dataSet';
-import { startPortal } from './portal/startPortal';
+import { startPortal, type Portal } from './portal/startPortal';
 import { createSample } from './sample/createSample';
 
 const DEFAULT_PORT = '8081';
 const MAX_PORT = 65_535;
+const PORTAL_PORT_OFFSET = 1000;
 const STOP_GRACE_MS = 5000;
+const LAUNCHER_CHECK_MS = 500;
 
 const EXPO_SETTINGS = {
   BROWSER: 'none',
@@ -39,20 +41,42 @@ async function assertFree(port: number): Promise<void> {
   await once(probe.close(), 'close');
 }
 
+function openPortal(folder: string, appPort: number): Promise<Portal> {
+  const data = folder ? readDataSet(folder) : createSample(new Date());
+  // The same port each time where it can be had, because the app caches photo addresses.
+  return startPortal({ data, port: appPort + PORTAL_PORT_OFFSET }).catch(() =>
+    startPortal({ data }),
+  );
+}
+
+function onStop(stop: () => void): void {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
+
+  // npm hands a SIGTERM to the shell above tsx, and Debian's shell dies without passing it on.
+  execFile('ps', ['-o', 'ppid=', '-p', String(process.ppid)], (error, launcher) => {
+    if (error) return;
+    setInterval(() => {
+      try {
+        process.kill(Number(launcher), 0);
+      } catch {
+        stop();
+      }
+    }, LAUNCHER_CHECK_MS).unref();
+  });
+}
+
 /** Resolves with an exit code once Expo has gone. */
-async function runExpo(port: number, portalAddress: string): Promise<number> {
+async function runExpo(port: number, settings: Record<string, string>): Promise<number> {
   const args = ['start', '--web', '--localhost', '--port', String(port), __dirname];
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     // Without the keyboard Expo leaves Ctrl-C to the terminal, and asks no questions.
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, ...EXPO_SETTINGS, EXPO_PUBLIC_PORTAL_ADDRESS: portalAddress },
+    env: { ...process.env, ...EXPO_SETTINGS, ...settings },
   });
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => {
-      expo.kill('SIGTERM');
-      setTimeout(() => expo.kill('SIGKILL'), STOP_GRACE_MS).unref();
-    });
-  }
+  onStop(() => {
+    expo.kill('SIGTERM');
+    setTimeout(() => expo.kill('SIGKILL'), STOP_GRACE_MS).unref();
+  });
   await once(expo, 'exit');
   return expo.killed ? 0 : (expo.exitCode ?? 1);
 }
@@ -63,15 +87,16 @@ async function main(): Promise<void> {
 
   // npm runs scripts in the project's root; INIT_CWD is where the command was typed.
   const given = process.env.BAPGIL_DATA;
-  const folder = given && resolve(process.env.INIT_CWD ?? '', given);
-  const portal = await startPortal({
-    data: folder ? readDataSet(folder) : createSample(new Date()),
-  });
+  const folder = given ? resolve(process.env.INIT_CWD ?? '', given) : '';
+  const portal = await openPortal(folder, port);
   console.log(`App:    http://localhost:${port}`);
   console.log(`Portal: ${portal.address} (${folder || 'sample data'})`);
   console.log('Ctrl-C stops both.\n');
   try {
-    process.exitCode = await runExpo(port, portal.address);
+    process.exitCode = await runExpo(port, {
+      EXPO_PUBLIC_PORTAL_ADDRESS: portal.address,
+      EXPO_PUBLIC_DATA_FOLDER: folder,
+    });
   } finally {
     await portal.close();
   }
