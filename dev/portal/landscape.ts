@@ -34,8 +34,8 @@ const PAGODA = `<path d="M-58 30V-12H58V30Z" fill="#b3ab9c"/>${[0, 1, 2, 3, 4]
 <path d="M-32 0V-24H32V0Z" fill="#ddd5c5"/><path d="M-62-28L-26-37H26L62-28L52-21H-52Z" fill="#7d776c"/></g>`,
   )
   .join('')}<path d="M0-190V-226" stroke="#7d776c" stroke-width="6"/>`;
-const GATE = `<path d="M-120 30L-110-66H110L120 30H28V-18a28 28 0 0 0-56 0V30Z" fill="#d6cdbb"/>
-<g transform="translate(0 -62) scale(.9 .7)">${PAVILION.replace('M-92 30V-14H92V30Z', 'M-92 0V-14H92V0Z')}</g>`;
+const GATE = `<g transform="translate(0 -68) scale(.9 .7)">${PAVILION}</g>
+<path d="M-120 30L-110-66H110L120 30H28V-18a28 28 0 0 0-56 0V30Z" fill="#d6cdbb"/>`;
 const BUILDINGS = [PAVILION, PAGODA, GATE, ''];
 
 const between = (random: Random, from: number, to: number): number =>
