@@ -1,14 +1,55 @@
+/* Leaflet's own sheet is left out: Metro warns about each image that it names. */
+
 .browser-map {
   position: absolute;
   inset: 0;
   z-index: 0;
-  background: none;
+  overflow: clip;
+  outline: none;
+  user-select: none;
+  -webkit-tap-highlight-color: transparent;
 }
 
-.browser-map > canvas {
+.browser-map.leaflet-grab {
+  cursor: grab;
+  touch-action: none;
+}
+
+.browser-map :is(canvas, svg, img, .leaflet-pane) {
   position: absolute;
+  top: 0;
+  left: 0;
+}
+
+.browser-map canvas {
   width: 100%;
   height: 100%;
+}
+
+.browser-map :is(svg, img) {
+  pointer-events: none;
+}
+
+.browser-map .leaflet-marker-pane {
+  z-index: 1;
+}
+
+.browser-map .leaflet-interactive {
+  outline: none;
+  cursor: pointer;
+  pointer-events: auto;
+}
+
+.browser-map path.leaflet-interactive:hover {
+  fill-opacity: 0.8;
+}
+
+.browser-map [data-pin] {
+  border-radius: 14px;
+}
+
+.browser-map img:focus-visible {
+  outline: 3px solid var(--focus);
 }
 
 /* An outline on the container itself would be hidden by the canvas. */
@@ -16,42 +57,20 @@
   content: '';
   position: absolute;
   inset: 0;
-  z-index: 1000;
   border: 3px solid var(--focus);
   pointer-events: none;
 }
 
-.browser-map .leaflet-marker-icon {
-  border-radius: 999px;
-}
-
-.browser-map .leaflet-marker-icon[data-region] {
-  border-radius: 2px;
-}
-
-.browser-map .leaflet-marker-icon:focus-visible {
-  outline: 3px solid var(--focus);
-}
-
-.browser-map path:focus {
-  outline: none;
-}
-
-.browser-map path.leaflet-interactive:hover {
-  fill-opacity: 0.8;
-}
-
-.browser-map .leaflet-bottom {
-  bottom: var(--padding-bottom);
-}
-
 .browser-map .leaflet-control-scale-line {
-  margin: 4px 8px;
-  padding: 0 0 2px;
-  border: 0;
+  position: absolute;
+  bottom: calc(var(--padding-bottom) + 10px);
+  left: 14px;
   border-bottom: 1.5px solid;
-  background: none;
   color: var(--label);
-  font-size: 10px;
-  text-shadow: none;
+  font:
+    10px/1.5 Helvetica,
+    Arial,
+    sans-serif;
+  white-space: nowrap;
+  pointer-events: none;
 }

@@ -5,6 +5,7 @@ import type { MapMarker } from '@/components/map/types';
 import { nearestFirst } from '@/domain/geo/distance';
 
 import { imageButton, imageIcon } from './imageMarker';
+import { preloadPins } from './preloadPins';
 
 /** Leaflet adds a marker's y to its z-index, so layers must lie further apart than any screen. */
 const LAYER_GAP = 10_000;
@@ -21,7 +22,9 @@ export class PinLayer {
   constructor(
     private readonly map: L.Map,
     private readonly onPress: (id: string) => void,
-  ) {}
+  ) {
+    preloadPins();
+  }
 
   show(markers: MapMarker[]): void {
     this.markers = markers;

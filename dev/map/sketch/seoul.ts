@@ -2,6 +2,8 @@ import { landmark, park, river, street, type Feature } from './features';
 
 // prettier-ignore
 export const SEOUL: Feature[] = [
+  // Where two names would touch, the earlier one is drawn.
+  park('경복궁|Gyeongbokgung', '37.5763,126.9743 37.5763,126.9791 37.5805,126.9794 37.5833,126.9786 37.5836,126.9762 37.583,126.9739'),
   landmark('서울시청|City Hall', '37.5668,126.9782'),
   landmark('광화문|Gwanghwamun', '37.576,126.9769'),
   landmark('청계광장|Cheonggye Plaza', '37.5695,126.9783'),
@@ -24,7 +26,6 @@ export const SEOUL: Feature[] = [
   landmark('강남역|Gangnam Station', '37.4979,127.0276'),
   landmark('잠실|Jamsil', '37.5133,127.1001'),
 
-  park('경복궁|Gyeongbokgung', '37.5763,126.9743 37.5763,126.9791 37.5805,126.9794 37.5833,126.9786 37.5836,126.9762 37.583,126.9739'),
   park('덕수궁|Deoksugung', '37.5667,126.9765 37.565,126.9764 37.565,126.975 37.5654,126.9739 37.5662,126.9735 37.5669,126.9738 37.5667,126.975'),
   park('서울광장|Seoul Plaza', '37.5656,126.978 37.5656,126.9782', 80),
   park('', '37.5708,126.9765 37.5751,126.9763', 36),
