@@ -43,6 +43,9 @@ export function androidClaims(read: ReadFile): Record<string, boolean> {
     'android: is named in both languages':
       resource('values/strings.xml').includes('"app_name">Bapgil<') &&
       resource('values-b+ko/strings.xml').includes('"app_name">"밥길"<'),
+    "android: follows the device's theme": /user_interface_style"[^>]*>automatic</.test(
+      resource('values/strings.xml'),
+    ),
     "android: the splash has the app's ground in both themes":
       resource('values/colors.xml').includes(`"splashscreen_background">${lightPalette.ground}`) &&
       resource('values-night/colors.xml').includes(
