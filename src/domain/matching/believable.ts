@@ -38,6 +38,8 @@ export function isBelievable(food: FoodNutrition, kind: PortionKind): boolean {
     const density = energyKcal / servingG;
     if (density > PURE_FAT_KCAL_PER_G || density < (LEAST_KCAL_PER_G[kind] ?? 0)) return false;
   }
+  // Dough is salted, so a chain's 0 stands for a blank.
+  if (origin === 'chain' && sodiumMg === 0 && kind in LEAST_KCAL_PER_G) return false;
   const needsSalt = CALCULATED.has(origin) && SAVOURY.has(kind);
   return !needsSalt || sodiumMg === null || sodiumMg >= servingG * SEASONED_FROM_MG_PER_G;
 }

@@ -3,7 +3,7 @@ import { median } from '@/domain/numbers';
 import { mealRatio } from '@/domain/scoring/score';
 
 import { compareText, groupBy, lowestBy } from './collections';
-import { hasRealWeight, TYPICAL_PORTIONS_G } from './portions';
+import { hasRealWeight, toTypicalPortion, TYPICAL_PORTIONS_G } from './portions';
 import { serve, type Serving } from './serve';
 
 const ORIGIN_ORDER: readonly FoodOrigin[] = [
@@ -17,8 +17,8 @@ const ORIGIN_ORDER: readonly FoodOrigin[] = [
   'chain',
 ];
 
-/** A chain's mini or litre size, as a multiple of the typical portion, is not another shop's. */
-const ORDINARY_SIZE = { from: 0.3, to: 1.25 };
+/** Past this multiple of the typical portion, a size is one chain's and not another shop's. */
+const OUTSIZE = 1.3;
 
 /** Few chains give cholesterol: counting it would let those few speak for all. */
 function countBlanks(food: FoodNutrition): number {
@@ -56,9 +56,13 @@ function isWeighed({ food, portion }: Serving, row: FoodNutrition): boolean {
   return food.origin === 'chain' ? portion === 'stated' : hasRealWeight(row);
 }
 
-function isOddSize({ food, kind }: Serving): boolean {
-  const size = food.servingG / TYPICAL_PORTIONS_G[kind];
-  return food.origin === 'chain' && (size < ORDINARY_SIZE.from || size > ORDINARY_SIZE.to);
+function isOutsize({ food, kind }: Serving): boolean {
+  return food.origin === 'chain' && food.servingG > TYPICAL_PORTIONS_G[kind] * OUTSIZE;
+}
+
+function inOrdinaryCup(serving: Serving): Serving {
+  if (serving.kind !== 'drink' || !isOutsize(serving)) return serving;
+  return { ...serving, food: toTypicalPortion(serving.food, 'drink'), portion: 'assumed' };
 }
 
 /** The one serving that stands for all the rows of a name. */
@@ -72,9 +76,9 @@ export function chooseRow(rows: readonly FoodNutrition[]): Serving | undefined {
   const preferred = lowestBy(complete, ({ row }) => ORIGIN_ORDER.indexOf(row.origin));
   const best = lowestBy(
     preferred.map(({ serving }) => serving),
-    (serving) => Number(isOddSize(serving)),
+    (serving) => Number(isOutsize(serving)),
   );
   // One vote for each brand, however many sizes it lists.
-  const byBrand = groupBy(best, ({ food }) => food.brand);
+  const byBrand = groupBy(best.map(inOrdinaryCup), ({ food }) => food.brand);
   return typicalOf([...byBrand.values()].flatMap((servings) => typicalOf(servings) ?? []));
 }

@@ -1,6 +1,7 @@
 import type { FoodNutrition } from '@/domain/food';
 
 import { chooseRow } from './chooseRow';
+import { memoise } from './collections';
 import type { FoodIndex } from './foodIndex';
 import { SALTED_AT_TABLE } from './knowledge/dishKinds';
 import { LEAST_SODIUM } from './knowledge/rows';
@@ -28,9 +29,11 @@ export function standInFor(name: string): string | undefined {
 }
 
 /** The names that the tables in knowledge/ add to those of the rows. */
-export function addedNames(): string[] {
-  return [...OTHER_NAMES.keys(), ...EVERYDAY_NAMES.keys(), ...STAND_INS.keys()];
-}
+export const ADDED_NAMES = new Set([
+  ...OTHER_NAMES.keys(),
+  ...EVERYDAY_NAMES.keys(),
+  ...STAND_INS.keys(),
+]);
 
 const similarTwins = new WeakMap<DishMatch, DishMatch>();
 
@@ -62,8 +65,7 @@ function matchRows(name: string, rows: FoodNutrition[]): DishMatch | null {
 }
 
 export function createDishBook(index: FoodIndex): DishBook {
-  // Only hits are kept: most questions are fragments of a name that will not come again.
-  const matches = new Map<string, DishMatch>();
+  const resolve = memoise((name: string) => sameDish(name) ?? asSimilar(similarDish(name)));
 
   function sameDish(name: string): DishMatch | null {
     const everyday = everydayName(name);
@@ -93,9 +95,8 @@ export function createDishBook(index: FoodIndex): DishBook {
   }
 
   function lookUp(name: string): DishMatch | null {
-    const match = matches.get(name) ?? sameDish(name) ?? asSimilar(similarDish(name));
-    if (match) matches.set(name, match);
-    return match;
+    // Most questions are fragments of a name, which are not worth remembering.
+    return ADDED_NAMES.has(name) || index.has(name) ? resolve(name) : null;
   }
 
   return lookUp;

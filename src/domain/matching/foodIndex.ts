@@ -12,6 +12,8 @@ import { anyOf, listOf } from './words';
 type RowGroups = Map<string, FoodNutrition[]>;
 
 export interface FoodIndex {
+  /** Whether any row goes by a name or is filed under it. */
+  has(name: string): boolean;
   dishesNamed(name: string): FoodNutrition[];
   /** Chains' rows, in every size. */
   productsNamed(name: string): FoodNutrition[];
@@ -56,10 +58,13 @@ function indexProducts(rowsByFamily: RowGroups): (name: string) => FoodNutrition
     for (const ending of endings) addTo(byLastLetter, ending.slice(-1), { ending, family });
   }
 
-  return (name) =>
-    (byLastLetter.get(name.slice(-1)) ?? [])
-      .filter(({ ending }) => name.endsWith(ending))
-      .flatMap(({ family }) => productsOf(family).get(name) ?? []);
+  return (name) => {
+    let rows: FoodNutrition[] = [];
+    byLastLetter.get(name.slice(-1))?.forEach(({ ending, family }) => {
+      if (name.endsWith(ending)) rows = rows.concat(productsOf(family).get(name) ?? []);
+    });
+    return rows;
+  };
 }
 
 export async function buildFoodIndex(
@@ -89,12 +94,18 @@ export async function buildFoodIndex(
     for (const name of familyNames(family)) addTo(chainFamilies, name, family);
   }
 
+  const productsNamed = indexProducts(rowsByFamily);
   const rowsOf = (keys: string[] | undefined, groups: RowGroups): FoodNutrition[] | undefined =>
     keys?.flatMap((key) => groups.get(key) ?? []);
 
   return {
+    has: (name) =>
+      byName.has(name) ||
+      byFamily.has(name) ||
+      chainFamilies.has(name) ||
+      productsNamed(name).length > 0,
     dishesNamed: (name) => rowsOf(byName.get(name), dishRows) ?? [],
-    productsNamed: indexProducts(rowsByFamily),
+    productsNamed,
     isFamily: (name) => chainFamilies.has(name),
     rowsUnder: (name) =>
       rowsOf(byFamily.get(name), dishRows) ?? rowsOf(chainFamilies.get(name), rowsByFamily) ?? [],

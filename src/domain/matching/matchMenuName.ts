@@ -17,9 +17,13 @@ const CLOSINGS = setOf(CLOSING_WORDS);
 const ALCOHOLIC = anyOf(ALCOHOL);
 const BRACKETED = /[([{<【][^()[\]{}<>【】]*(?:[)\]}>】]|$)/g;
 const JOINER = /[+&]/;
-const LIST_MARK = /[/,]/;
+const LIST_MARK = /[/,&]/;
 /** As in 돈가스 B or 초밥세트2. */
 const MENU_MARK = /^[a-z\d]$/;
+
+function canLead({ course }: DishMatch): boolean {
+  return course === 'meal' || course === 'sweet';
+}
 
 /** Takes off closing words such as 정식 until a dish is left. */
 function readPart(
@@ -29,27 +33,25 @@ function readPart(
   note: string,
 ): DishMatch | null {
   const match = readDish(book, part, category, note);
-  if (match) return match;
+  if (match && match.course !== 'side') return match;
   const closing = endingsOf(part).find(
     (ending) => SETS.has(ending) || CLOSINGS.has(ending) || MENU_MARK.test(ending),
   );
-  if (closing === undefined || closing === part) return null;
+  if (closing === undefined || closing === part) return match;
   const main = readPart(book, part.slice(0, -closing.length), category, note);
-  if (!SETS.has(closing)) return main;
+  if (!SETS.has(closing)) return match ?? main;
   // 보리밥정식 is a table full of dishes, and the rice says nothing about them.
-  return main?.course === 'side' || main?.course === 'drink' ? null : asSimilar(main);
+  return main && canLead(main) ? asSimilar(main) : match;
 }
 
 /** A combination is at least as heavy as its heaviest part, so that part stands for it. */
 function readParts(book: DishBook, text: string, category: Category, note = ''): DishMatch | null {
+  if (!JOINER.test(text)) return readPart(book, dishKey(text), category, note);
+
   const parts = text.split(JOINER).map(dishKey).filter(Boolean);
   const matches = parts.flatMap((part) => readPart(book, part, category, note) ?? []);
-  if (parts.length === 1) return matches[0] ?? null;
-
   const isWhollyKnown = matches.length === parts.length;
-  const mains = matches.filter(
-    ({ course }) => isWhollyKnown || course === 'meal' || course === 'sweet',
-  );
+  const mains = isWhollyKnown ? matches : matches.filter(canLead);
   const [heaviest] = lowestBy(mains, ({ food }) => scoreDish(food)?.general ?? MAX_SCORE);
   return asSimilar(heaviest ?? null);
 }
@@ -60,8 +62,17 @@ function readNote(book: DishBook, note: string, category: Category): DishMatch |
   return match?.course === 'side' ? null : asSimilar(match);
 }
 
-function isAlcohol(name: string, { course }: DishMatch): boolean {
-  return course === 'drink' && ALCOHOLIC.test(name);
+function readName(book: DishBook, menuName: string, category: Category): DishMatch | null {
+  const text = withoutPortions(menuName);
+  const note = text.match(BRACKETED)?.join(' ');
+  // What looks like a size or a note can belong to the name: 소 불고기, (바지락)칼국수.
+  const exact = note || text !== menuName ? book(dishKey(menuName)) : null;
+  if (exact?.closeness === 'same') return exact;
+  if (!note) return readParts(book, text, category);
+  return (
+    readParts(book, text.replace(BRACKETED, ' '), category, dishKey(note)) ??
+    readNote(book, note, category)
+  );
 }
 
 export function matchMenuName(
@@ -69,14 +80,6 @@ export function matchMenuName(
   menuName: string,
   category: Category,
 ): DishMatch | null {
-  const text = withoutPortions(menuName);
-  const note = text.match(BRACKETED)?.join(' ') ?? '';
-  const exact = book(dishKey(menuName));
-  const match =
-    exact?.closeness === 'same'
-      ? exact
-      : (readParts(book, text.replace(BRACKETED, ' '), category, dishKey(note)) ??
-        exact ??
-        readNote(book, note, category));
-  return match && !isAlcohol(text, match) ? match : null;
+  const match = readName(book, menuName, category);
+  return match?.course === 'drink' && ALCOHOLIC.test(dishKey(menuName)) ? null : match;
 }

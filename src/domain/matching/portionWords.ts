@@ -18,14 +18,17 @@ export const PRICE = new RegExp(`(?:${AMOUNT})(?: ?[-~] ?(?:${AMOUNT})?)?`, 'gi'
 const BEEF_GRADE = /1\+{1,2}(?!\d)(?:등급)?/g;
 const QUANTITY =
   /\d[\d.,~/-]{0,8} ?(?:(?:인분|인용|인치|개입|조각|피스|마리|등급|그램|[인人개])(?:이상|부터|기준)?|(?:pcs|pc|ea|kg|ml|cc|oz|[pgl대줄판종호미알잔병장])(?![a-z가-힣]))/g;
+const ONLY_HANGUL = /^[가-힣 ]*$/;
 const WORD = /[a-z가-힣]+/g;
 
 /** Plain lower-case text without prices, quantities and sizes. Punctuation stays. */
 export function withoutPortions(name: string): string {
-  return plainText(name)
-    .toLowerCase()
-    .replace(BEEF_GRADE, ' ')
-    .replace(QUANTITY, ' ')
-    .replace(PRICE, ' ')
-    .replace(WORD, (word) => (SIZES.has(word) ? '' : word));
+  const text = ONLY_HANGUL.test(name)
+    ? name
+    : plainText(name)
+        .toLowerCase()
+        .replace(BEEF_GRADE, ' ')
+        .replace(QUANTITY, ' ')
+        .replace(PRICE, ' ');
+  return text.replace(WORD, (word) => (SIZES.has(word) ? '' : word));
 }

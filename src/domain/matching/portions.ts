@@ -1,4 +1,6 @@
-import { NUTRIENTS, type FoodNutrition } from '@/domain/food';
+import { NUTRIENTS, type FoodNutrition, type FoodOrigin } from '@/domain/food';
+
+import type { Course } from './types';
 
 /** One person's restaurant portion, in grams or millilitres. */
 export const TYPICAL_PORTIONS_G = {
@@ -50,7 +52,8 @@ const LARGEST_PORTIONS_G: Record<PortionKind, number> = {
 };
 
 /** The share of a typical portion under which a weight is a taste, or a home or school helping. */
-const SMALLEST_SHARE = { asSold: 0.6, other: 0.7 };
+const SMALLEST_SHARE = { asSold: 0.6, other: 0.7, mainOnTray: 0.85 };
+const TRAYS = new Set<FoodOrigin>(['canteen', 'secondarySchool', 'primarySchool']);
 /** These come by the piece or the cup, so one that was weighed is a portion however small. */
 const PIECES = new Set<PortionKind>([
   'sandwich',
@@ -68,19 +71,17 @@ export function hasRealWeight(food: FoodNutrition): boolean {
   return food.servingG !== PLACEHOLDER_G;
 }
 
-function smallestPortion({ origin }: FoodNutrition, kind: PortionKind): number {
+function smallestShare(origin: FoodOrigin, kind: PortionKind, course: Course): number {
   const isAsSold = origin === 'chain' || origin === 'restaurantAnalysed';
-  const isPiece = PIECES.has(kind);
-  if (isPiece && (isAsSold || origin === 'homeAnalysed')) return 0;
-  return (
-    TYPICAL_PORTIONS_G[kind] * (isAsSold || isPiece ? SMALLEST_SHARE.asSold : SMALLEST_SHARE.other)
-  );
+  if (PIECES.has(kind)) return isAsSold || origin === 'homeAnalysed' ? 0 : SMALLEST_SHARE.asSold;
+  if (isAsSold) return SMALLEST_SHARE.asSold;
+  return TRAYS.has(origin) && course === 'meal' ? SMALLEST_SHARE.mainOnTray : SMALLEST_SHARE.other;
 }
 
-export function isOnePortion(food: FoodNutrition, kind: PortionKind): boolean {
+export function isOnePortion(food: FoodNutrition, kind: PortionKind, course: Course): boolean {
   return (
     hasRealWeight(food) &&
-    food.servingG >= smallestPortion(food, kind) &&
+    food.servingG >= TYPICAL_PORTIONS_G[kind] * smallestShare(food.origin, kind, course) &&
     food.servingG <= LARGEST_PORTIONS_G[kind]
   );
 }

@@ -13,7 +13,7 @@ import {
   SIMILAR_IN_RESTAURANTS,
 } from './knowledge/similarDishes';
 import type { DishMatch } from './types';
-import { anyOf, endingsOf, keysByWord, listOf, setOf, type WordTable } from './words';
+import { anyOf, endingsOf, keysByWord, setOf, type WordTable } from './words';
 
 const HEADS = new Map(Object.entries({ ...HEAD_WORDS, ...CAFE_HEAD_WORDS }));
 const STOPS = setOf(FALSE_FRIENDS);
@@ -30,13 +30,18 @@ const IN_RESTAURANTS = keysByWord(SIMILAR_IN_RESTAURANTS);
 const INGREDIENT_LENGTH = { shortest: 2, longest: 5 };
 
 const cuesOf = memoise((table: WordTable) =>
-  Object.entries(table).map(([dish, words]) => ({ dish, words: listOf(words) })),
+  Object.entries(table).map(([dish, words]) => ({ dish, words: anyOf(words) })),
 );
+
+/** 항정 reads as 삼겹살 does, and 링귀니 as 파스타. */
+function headBehind(name: string): WordTable | undefined {
+  return HEADS.get(everydayName(name)) ?? HEADS.get(standInFor(name) ?? '');
+}
 
 /** Undefined where no word points anywhere, and null where one rules every row out. */
 function byCue(book: DishBook, cues: WordTable, text: string): DishMatch | null | undefined {
   for (const { dish, words } of cuesOf(cues)) {
-    if (!words.some((word) => text.includes(word))) continue;
+    if (!words.test(text)) continue;
     if (dish === NO_DISH) return null;
     const match = book(dish);
     if (match) return match;
@@ -49,7 +54,7 @@ function byIngredient(book: DishBook, modifiers: string, head: string): DishMatc
   for (let length = INGREDIENT_LENGTH.longest; length >= INGREDIENT_LENGTH.shortest; length--) {
     for (let start = 0; start + length <= modifiers.length; start++) {
       const match = book(modifiers.slice(start, start + length) + head);
-      if (match) return length === modifiers.length ? match : asSimilar(match);
+      if (match) return match;
     }
   }
   return null;
@@ -75,7 +80,8 @@ export function readDish(
   category: Category,
   note = '',
 ): DishMatch | null {
-  if (UNLISTED_MEAT.test(name)) return book(name);
+  // The second test lets 담양갈비 through, which is no 양갈비.
+  if (UNLISTED_MEAT.test(name) && UNLISTED_MEAT.test(name.replace(PLAIN, ''))) return book(name);
   const localNames = category === 'restaurant' ? IN_RESTAURANTS : IN_CAFES;
   for (const head of endingsOf(name)) {
     const before = name.slice(0, -head.length);
@@ -85,20 +91,20 @@ export function readDish(
     if (!plain && STOPS.has(head)) return null;
     if (head === name && plain?.closeness === 'same') return plain;
 
-    const cues =
-      HEADS.get(head) ?? HEADS.get(everydayName(head)) ?? HEADS.get(standInFor(head) ?? '');
+    const cues = HEADS.get(head) ?? (plain ? headBehind(head) : undefined);
     if (!plain && !cues) continue;
     const cued = cues && byCue(book, cues, `${note} ${name}`);
     if (cued === null) return null;
 
-    const modifiers = before.replace(PLAIN, '');
-    const kind =
-      asSimilar(cued ?? null) ??
-      byIngredient(book, modifiers, head) ??
-      (modifiers === '' ? plain : null);
+    const modifiers = before && before.replace(PLAIN, '');
+    const whole = modifiers === '' ? plain : book(modifiers + head);
+    // 숯불 changes nothing in 숯불닭갈비, but a cue knows that 숯불치킨 is not fried.
+    if (whole?.closeness === 'same' && modifiers !== '') return whole;
+
+    const kind = asSimilar(cued ?? byIngredient(book, modifiers, head)) ?? whole;
     if (!kind && NEVER_GUESSED.has(everydayName(head))) return null;
     const match = kind ?? asSimilar(plain);
-    if (match && !dropsTheMeat(match, modifiers)) return match;
+    if (match && !dropsTheMeat(match, before)) return match;
   }
   return null;
 }

@@ -44,7 +44,7 @@ export function serve(row: FoodNutrition): Serving | null {
   }
   if (!isBelievable(row, kind)) return null;
   // With no kind to judge it by, any real weight is taken at its word.
-  return (known ? isOnePortion(row, kind) : hasRealWeight(row))
+  return (known ? isOnePortion(row, kind, course) : hasRealWeight(row))
     ? { food: row, portion: 'stated', course, kind }
     : { food: toTypicalPortion(row, kind), portion: 'assumed', course, kind };
 }

@@ -43,7 +43,6 @@ export const LEAST_SODIUM: Readonly<Record<string, number>> = {
   녹두빈대떡: 150,
   미트파스타: 150,
   탕수육: 150,
-  소금빵: 200,
   피자: 250,
   굴비구이: 300,
   돼지갈비: 300,
