@@ -1,5 +1,6 @@
 import { LIMITS } from '@/domain/limits';
-import { plainText } from '@/domain/matching/normalise';
+import { dishKey, plainText } from '@/domain/matching/normalise';
+import { withoutPortions } from '@/domain/matching/portionWords';
 
 import { memoise } from './memoise';
 import { phrase } from './phrase';
@@ -7,41 +8,48 @@ import { readWords } from './readWords';
 import { capitalise } from './romanise';
 
 const ASIDE = /[([<].*?(?:[)\]>]|$)/g;
-const QUANTITY = /\d\s*(?:인분|인용|인|개입|개|마리|피스|인치|호|원|종|가지|첩|단)/g;
+const LEFT_OUT = /[가-힣]{1,4} ?(?:없는|뺀)/g;
 const JOINER = /[+&,/]/;
-const ANIMAL = /\b(?:beef|ox|pork|chicken|duck|lamb|goat|pheasant|rabbit|horse|dog|turkey|boar)\b/g;
+/** After a dish, a lone 소 is "small"; before one it may be "beef". */
+const SMALL = /[^가-힣]소(?![가-힣])/g;
+const ANIMAL =
+  /\b(?:beef|ox|pork|chicken|duck|lamb|goat|pheasant|rabbit|horse|dog meat|turkey|boar|venison|whale|soy meat|vegan)/g;
 
 const animalsIn = (english: string): string[] =>
-  (english.match(ANIMAL) ?? []).map((animal) => (animal === 'ox' ? 'beef' : animal));
+  (english.toLowerCase().match(ANIMAL) ?? []).map((animal) => (animal === 'ox' ? 'beef' : animal));
 
-/** Whether the English names a meat, yet leaves out one that the Korean states. */
+const statedAnimals = memoise((name) =>
+  readWords(plainText(name).replace(SMALL, ' ')).flatMap(({ english }) =>
+    animalsIn(english.replace(/[[{].*?[\]}]/, '')),
+  ),
+);
+
+/** Whether the English names a meat that the Korean speaks against. */
 function swapsMeat(english: string, korean: string): boolean {
-  const named = animalsIn(english);
-  if (named.length === 0) return false;
-  return readWords(korean)
-    .filter(({ kind, english }) => kind === 'meat' && !english.includes('['))
-    .some((meat) => animalsIn(meat.english).some((animal) => !named.includes(animal)));
+  const stated = statedAnimals(korean);
+  const named = stated.length > 0 ? animalsIn(english).filter((animal) => animal !== 'vegan') : [];
+  return named.length > 0 && stated.some((animal) => !named.includes(animal));
 }
 
 const translate = memoise((name) => {
   if (name.length > LIMITS.nameLength) return null;
-  const plain = plainText(name);
-  const parts = plain
+  const parts = withoutPortions(name)
     .replace(ASIDE, ' ')
-    .replace(QUANTITY, ' ')
+    .replace(LEFT_OUT, ' ')
     .split(JOINER)
     .map(readWords)
-    .filter((words) => words.length > 0)
-    .map(phrase);
-  if (parts.length === 0 || parts.includes(null)) return null;
-  const english = parts.join(' and ');
-  return swapsMeat(english, plain) ? null : english;
+    .filter((words) => words.length > 0);
+  const dishes = parts.length > 1 ? parts.map(phrase) : [null];
+  // Where a part is no dish, the sign joins ingredients: 바질&토마토 피자.
+  const english = dishes.includes(null) ? phrase(parts.flat()) : dishes.join(' and ');
+  return english && !swapsMeat(english, name) ? capitalise(english) : null;
 });
 
-/** The matched row may be only a similar dish, so it speaks only where the menu's name cannot. */
+/** The matched row may be only a similar dish, so its name counts only if the menu's holds it. */
 export function glossaryName(menuName: string, matchedDishName: string | null): string | null {
   const own = translate(menuName);
-  if (own) return capitalise(own);
-  const matched = matchedDishName && translate(matchedDishName);
-  return matched && !swapsMeat(matched, plainText(menuName)) ? capitalise(matched) : null;
+  if (own || !matchedDishName) return own;
+  const matched = translate(matchedDishName);
+  if (!matched || !dishKey(menuName).includes(dishKey(matchedDishName))) return null;
+  return swapsMeat(matched, menuName) ? null : matched;
 }

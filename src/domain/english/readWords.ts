@@ -1,37 +1,10 @@
-import { DRINKS } from './glossary/drinks';
-import { FILLERS } from './glossary/fillers';
-import { FLAVOURS } from './glossary/flavours';
-import { MAINS } from './glossary/mains';
-import { MEATS } from './glossary/meats';
-import { METHODS } from './glossary/methods';
-import { RICE_AND_NOODLES } from './glossary/riceAndNoodles';
-import { SEAFOOD } from './glossary/seafood';
-import { SIDES } from './glossary/sides';
-import { SOUPS } from './glossary/soups';
-import { STYLES } from './glossary/styles';
-import { SWEETS } from './glossary/sweets';
-import { VEGETABLES } from './glossary/vegetables';
-import type { GlossaryTable, Word, WordKind } from './types';
-
-const TABLES: [WordKind, GlossaryTable][] = [
-  ['dish', RICE_AND_NOODLES],
-  ['dish', SOUPS],
-  ['dish', MAINS],
-  ['dish', SIDES],
-  ['dish', DRINKS],
-  ['dish', SWEETS],
-  ['method', METHODS],
-  ['meat', MEATS],
-  ['seafood', SEAFOOD],
-  ['vegetable', VEGETABLES],
-  ['flavour', FLAVOURS],
-  ['style', STYLES],
-  ['filler', { [FILLERS.join(' ')]: '' }],
-];
+import { TABLES } from './glossary/tables';
+import { isFlesh } from './phrase';
+import type { Word } from './types';
 
 const UNKNOWN: Word = { kind: 'unknown', english: '' };
 const COST = { word: 2, syllable: 3, unknown: 5 };
-/** Other words of one syllable turn up by chance inside names: the 소 of 소문난 is not beef. */
+/** Other short words turn up by chance inside names: the 소 of 소문난 is not beef. */
 const UNMISTAKABLE = '닭꿩빵떡';
 
 interface Piece {
@@ -61,7 +34,7 @@ function indexEndings(): Map<string, Word | null> {
 }
 
 /** The reading that explains the most in the fewest words: 해물 + 냉면, not 해 + 물냉면. */
-function cut(text: string): Piece[] {
+function cut(text: string, breaks: number[]): Piece[] {
   endings ??= indexEndings();
   const bestTo: (Piece | undefined)[] = [undefined];
   for (let end = 1; end <= text.length; end++) {
@@ -71,7 +44,9 @@ function cut(text: string): Piece[] {
       const word = endings.get(text.slice(start, end));
       if (word === undefined) break;
       const cost = (bestTo[start]?.cost ?? 0) + (end - start > 1 ? COST.word : COST.syllable);
-      if (word && cost <= best.cost) best = { word, start, end, cost };
+      if (!word || cost > best.cost) continue;
+      const straddles = !breaks.includes(start) && breaks.some((at) => at > start && at < end);
+      if (!straddles) best = { word, start, end, cost };
     }
     bestTo.push(best);
   }
@@ -88,11 +63,13 @@ export function readWords(text: string): Word[] {
     hangul += run;
     breaks.push(hangul.length);
   }
-  return cut(hangul).map(({ word, start, end }, at, pieces) => {
-    if (end - start > 1 || UNMISTAKABLE.includes(hangul.charAt(start))) return word;
-    const touchesUnknown =
-      (pieces[at - 1]?.word === UNKNOWN && !breaks.includes(start)) ||
-      (pieces[at + 1]?.word === UNKNOWN && !breaks.includes(end));
-    return touchesUnknown ? UNKNOWN : word;
+  return cut(hangul, breaks).map(({ word, start, end }, at, pieces) => {
+    const follows = pieces[at - 1]?.word === UNKNOWN && !breaks.includes(start);
+    const precedes = pieces[at + 1]?.word === UNKNOWN && !breaks.includes(end);
+    const isChance =
+      end - start === 1
+        ? (follows || precedes) && !UNMISTAKABLE.includes(hangul.charAt(start))
+        : end - start === 2 && precedes && (follows || !isFlesh(word));
+    return isChance ? UNKNOWN : word;
   });
 }

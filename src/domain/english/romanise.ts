@@ -61,7 +61,8 @@ export function romaniseSyllables(hangul: string): string[] {
 function romaniseWord(word: string): string {
   const latin = word
     .replace(/[가-힣]+/g, (hangul) => romaniseSyllables(hangul).join(''))
-    .replace(/[ㄱ-ㅣ]/g, (letter) => romanize(disassemble(letter)));
+    .replace(/[ㄱ-ㅎ]/g, (consonant) => romanize(disassemble(consonant)) || 'ng')
+    .replace(/[ㅏ-ㅣ]/g, romanize);
   return capitalise(latin);
 }
 

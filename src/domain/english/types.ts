@@ -8,8 +8,18 @@
  */
 export type GlossaryTable = Readonly<Record<string, string>>;
 
+/** A `treat` is a drink or a dessert. */
 export type WordKind =
-  'dish' | 'method' | 'meat' | 'seafood' | 'vegetable' | 'flavour' | 'style' | 'filler' | 'unknown';
+  | 'dish'
+  | 'treat'
+  | 'method'
+  | 'meat'
+  | 'seafood'
+  | 'vegetable'
+  | 'flavour'
+  | 'style'
+  | 'filler'
+  | 'unknown';
 
 export interface Word {
   kind: WordKind;

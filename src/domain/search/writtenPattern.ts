@@ -5,8 +5,11 @@ import {
   disassembleCompleteCharacter,
 } from 'es-hangul';
 
+import { otherSpellings } from './otherSpellings';
+
 /** Spaces and punctuation in a name need not be typed. */
-const GAP = '[^가-힣ㄱ-ㅣa-z0-9]*';
+const SKIPPED = /[^가-힣ㄱ-ㅣA-Za-z0-9]/;
+const GAP = `${SKIPPED.source}*`;
 const CONSONANT = /[ㄱ-ㅎ]/;
 /** A syllable grows into one at most this far on in Unicode: four vowels of 28 endings each. */
 const GROWTH_RANGE = 4 * 28;
@@ -31,7 +34,11 @@ function grown(syllable: string): string {
 }
 
 function characterPattern(character: string, next: string | undefined): string {
-  if (CONSONANT.test(character)) return initials(disassemble(character));
+  if (canBeChoseong(character)) return initials(character);
+  // Keyboards fuse two initials where they can: ㄱ and ㅅ show as ㄳ.
+  if (CONSONANT.test(character)) return either([character, initials(disassemble(character))]);
+  // The `i` flag would have the engine fold the case of every Hangul range.
+  if (/[a-z]/.test(character)) return `[${character}${character.toUpperCase()}]`;
   const parts = disassembleCompleteCharacter(character);
   if (!parts) return character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
   if (next && !CONSONANT.test(next)) return character;
@@ -47,16 +54,23 @@ function characterPattern(character: string, next: string | undefined): string {
   return either([next ? character : grown(character), ...handedOn]);
 }
 
+function textPattern(text: string, isFinished: boolean): string {
+  return [...text]
+    .map((character, at, all) => {
+      const next = all[at + 1];
+      if (!next) return characterPattern(character, isFinished ? ' ' : undefined);
+      // A gap that could swallow the mark after it would make a run of marks very slow to test.
+      return characterPattern(character, next) + (SKIPPED.test(next) ? '\\s*' : GAP);
+    })
+    .join('');
+}
+
 /** Finds a folded query, perhaps half typed, in names as they are written. */
-export function writtenPattern(folded: string): string {
-  const characters = [...folded];
+export function writtenPattern(folded: string): RegExp {
+  const respelled = otherSpellings(folded).map((other) =>
+    textPattern(other, !other.endsWith(folded.slice(-1))),
+  );
   // A few Latin letters count only at the start of a word: "ice" is not in "Rice".
-  const start = /^[a-z]{1,3}$/.test(folded) ? '(?:^|[^a-z])' : '';
-  const patterns = characters.map((character, at) => {
-    const next = characters[at + 1];
-    if (!next) return characterPattern(character, next);
-    // A gap that could swallow the mark after it would make a run of marks backtrack without end.
-    return characterPattern(character, next) + (/[가-힣ㄱ-ㅣa-z0-9]/.test(next) ? GAP : '\\s*');
-  });
-  return start + patterns.join('');
+  const start = /^[a-z]{1,3}$/.test(folded) ? '(?:^|[^A-Za-z])' : '';
+  return new RegExp(start + either([textPattern(folded, false), ...respelled]));
 }

@@ -2,7 +2,7 @@ import type { GlossaryTable } from '../types';
 
 /** These name a dish only together with what is cooked. */
 export const METHODS: GlossaryTable = {
-  '구이 로스 로스구이 야끼': 'grilled *',
+  '구이 로스 로스구이 야끼 화로구이 석쇠구이 그릴구이 짚불구이': 'grilled *',
   소금구이: 'salt-grilled *',
   양념구이: 'grilled marinated *',
   '숯불구이 참숯구이': 'charcoal-grilled *',
@@ -14,14 +14,14 @@ export const METHODS: GlossaryTable = {
   '볶음 철판볶음': 'stir-fried *',
   조림: 'braised *',
   장조림: 'soy-braised *',
-  찜: 'steamed *',
+  '찜 편백찜': 'steamed *',
   '튀김 후라이 프라이': 'fried *',
   '부침 지짐': 'pan-fried *',
   강정: 'glazed fried *',
   탕수: 'sweet and sour *',
   맛탕: 'candied *',
   '부각 튀각': '* crisps',
-  '무침 나물무침': 'seasoned *',
+  '무침 나물무침 나물': 'seasoned *',
   초무침: 'tangy * salad',
   생채: '* salad',
   냉채: 'chilled * salad',
@@ -34,5 +34,8 @@ export const METHODS: GlossaryTable = {
   전: '* pancake',
   '탕 국': '* soup',
   '밥 라이스': '* rice',
-  볼: '* ball~s',
+  '세트 셋트 세트메뉴 콤보': '* set',
+  타르타르: '* tartare',
+  데침: 'blanched *',
+  사리: 'extra *',
 };

@@ -2,6 +2,7 @@ import type { GlossaryTable } from '../types';
 
 export const SIDES: GlossaryTable = {
   파전: 'spring onion pancake',
+  해물파전: 'seafood and spring onion pancake',
   '빈대떡 녹두빈대떡': 'mung bean pancake',
   '부침개 부치기': 'pancake',
   메밀부침: 'buckwheat pancake',
@@ -54,4 +55,6 @@ export const SIDES: GlossaryTable = {
   초간장: 'vinegar soy sauce',
   기름장: 'sesame oil dip',
   잼: 'jam',
+  '떡 가래떡 절편': 'rice cake',
+  팝콘: 'popcorn',
 };
