@@ -1,5 +1,7 @@
 import type { Place } from './types';
 
+export type Spot = Pick<Place, 'name' | 'addressText' | 'lat' | 'lng'>;
+
 const DASH = '[\\s.)\\-‐-―]{0,3}';
 const PHONE_NUMBER = new RegExp(
   `(?:\\+82${DASH}|\\b0)\\d{1,3}${DASH}\\d{3,4}${DASH}\\d{4}\\b|\\b1[5-8]\\d{2}${DASH}\\d{4}\\b`,
@@ -12,13 +14,15 @@ export function phoneLink(phoneText: string): string | null {
 }
 
 /** The system's own link to its map app. */
-export function mapLink(
-  { name, lat, lng }: Pick<Place, 'name' | 'lat' | 'lng'>,
-  platform: string,
-): string {
+export function mapLink({ name, lat, lng }: Spot, platform: string): string {
   // A bracket would end a geo: label, and encodeURIComponent lets brackets through.
   const label = encodeURIComponent(name).replaceAll('(', '%28').replaceAll(')', '%29');
   return platform === 'ios'
     ? `maps:?ll=${lat},${lng}&q=${label}`
     : `geo:${lat},${lng}?q=${lat},${lng}(${label})`;
+}
+
+/** No score goes with it, because a score would give away the sender's criteria. */
+export function shareText({ name, addressText, lat, lng }: Spot): string {
+  return `${name}\n${addressText || `${lat.toFixed(5)}, ${lng.toFixed(5)}`}`;
 }

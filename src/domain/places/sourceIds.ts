@@ -17,3 +17,8 @@ export function contentIdOf(place: Place): string | null {
   const sourceId = place.sourceIds.find((id) => id.startsWith(`${TOUR_SOURCE}:`));
   return sourceId?.slice(TOUR_SOURCE.length + 1) ?? null;
 }
+
+/** The tourism service keeps menus out of its lists: each takes a call of its own. */
+export function isMenuPending(place: Place): boolean {
+  return place.details === null && contentIdOf(place) !== null;
+}

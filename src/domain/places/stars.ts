@@ -32,7 +32,7 @@ function fingerprint(place: Place): string {
 
 /** The stars that the survey changes, as they should now be saved. */
 export function reviseStars(stars: readonly Star[], survey: Survey): Star[] {
-  return stars.flatMap((star) => {
+  return stars.flatMap((star): Star[] => {
     const found = lookUp(star.place, survey);
     if (found === 'unknown') return [];
     if (found === 'gone') return star.isDelisted ? [] : [{ ...star, isDelisted: true }];

@@ -1,7 +1,7 @@
 import { boundsAround, contains, encloses, type Bounds } from '@/domain/geo/bounds';
 
 import { findNamesake, SAME_PLACE_M, sharesId } from './samePlace';
-import { sourceOf } from './sourceIds';
+import { isMenuPending, sourceOf } from './sourceIds';
 import type { Place } from './types';
 
 /** What the sources list in an area, and how far that can be trusted. */
@@ -23,8 +23,9 @@ export function lookUp(copy: Place, survey: Survey): Place | 'gone' | 'unknown' 
   // Ids change between quarters, so the name counts too.
   const current =
     survey.places.find((place) => sharesId(place, copy)) ?? findNamesake(copy, survey.places);
+  // A menu that has not loaded again is no reason to lose the one in the copy.
   if (current)
-    return current.details || !copy.details ? current : { ...current, details: copy.details };
+    return isMenuPending(current) && copy.details ? { ...current, details: copy.details } : current;
 
   const isCertain =
     encloses(survey.bounds, boundsAround(copy, SAME_PLACE_M)) &&

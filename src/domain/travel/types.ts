@@ -20,6 +20,7 @@ export interface Destination extends LatLng {
 
 export const ATTRACTION_TYPES = ['sight', 'culture'] as const;
 export type AttractionType = (typeof ATTRACTION_TYPES)[number];
+export type DestinationKind = AttractionType | 'festival';
 
 export interface Attraction extends Destination {
   type: AttractionType;

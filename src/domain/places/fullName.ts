@@ -1,0 +1,5 @@
+import type { Place } from './types';
+
+export function fullName({ name, branch }: Place): string {
+  return name.endsWith(branch) ? name : `${name} ${branch}`;
+}
