@@ -2,7 +2,7 @@ import type { TextStyle } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 
-export const corner = { small: 12, card: 16, large: 20, full: 999 } as const;
+export const corner = { small: 12, card: 16, large: 20, control: 26, full: 999 } as const;
 
 export const MIN_TARGET = 44;
 
