@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+
+import { centreOf, contains } from '@/domain/geo/bounds';
+import { filterPlaces, NO_FILTER, searchPlaces, type PlaceFilter } from '@/domain/nearby/filter';
+import type { Viewpoint } from '@/domain/nearby/placeLists';
+import type { RatedPlace } from '@/domain/rating/ratePlace';
+import { useArea, type Area } from '@/hooks/area/useArea';
+import { useConcerns } from '@/hooks/useConcerns';
+import { useRater } from '@/hooks/useFoodTable';
+import { useSearch, type SearchState } from '@/hooks/useSearch';
+import { useIsStarred } from '@/hooks/useStars';
+
+import { useMapCamera, type MapCamera } from './useMapCamera';
+
+export interface Nearby extends SearchState {
+  map: MapCamera;
+  area: Area;
+  filter: PlaceFilter;
+  setFilter: (filter: PlaceFilter) => void;
+  showAll: () => void;
+  inView: RatedPlace[];
+  /** Those in view that pass the search and the chips. */
+  shown: RatedPlace[];
+  viewpoint: Viewpoint;
+  /** With no position, distances are from the middle of the map. */
+  isFromCentre: boolean;
+}
+
+/** Each step is remembered apart, so that a chip or a keystroke repeats only its own. */
+export function useNearby(mapAspect: number): Nearby {
+  const map = useMapCamera(mapAspect);
+  const area = useArea(map.searched);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const { query, setQuery, search } = useSearch();
+  const rate = useRater();
+  const isStarred = useIsStarred();
+  const concerns = useConcerns();
+
+  const { view } = map;
+  const inView = useMemo(
+    () => area.places.filter((place) => contains(view, place)).map(rate),
+    [area.places, view, rate],
+  );
+  const found = useMemo(() => searchPlaces(inView, search), [inView, search]);
+  const shown = useMemo(() => filterPlaces(found, filter, isStarred), [found, filter, isStarred]);
+
+  const position = map.whereabouts?.position;
+  const viewpoint = useMemo(
+    () => ({ from: position ?? centreOf(view), concerns }),
+    [position, view, concerns],
+  );
+  const showAll = (): void => {
+    setFilter(NO_FILTER);
+    setQuery('');
+  };
+  return {
+    map,
+    area,
+    filter,
+    setFilter,
+    query,
+    setQuery,
+    search,
+    showAll,
+    inView,
+    shown,
+    viewpoint,
+    isFromCentre: !position,
+  };
+}
