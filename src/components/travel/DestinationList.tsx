@@ -8,8 +8,10 @@ import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { dotted } from '@/components/ui/wording';
 import type { Search } from '@/domain/search/createSearch';
+import type { SearchedNames } from '@/domain/search/prepareForSearch';
 import type { Destination, DestinationKind } from '@/domain/travel/types';
 import { hasLoaded, type LoadState } from '@/hooks/loadState';
+import { useSearchPreparation } from '@/hooks/useSearchPreparation';
 import { formatNumber } from '@/i18n/format';
 
 import { DESTINATION_ICONS } from './DestinationPhoto';
@@ -20,6 +22,10 @@ interface Props<T> {
   load: LoadState;
   search: Search | null;
   renderRow: (destination: T) => ReactElement;
+}
+
+function searchedNames(destinations: readonly Destination[]): SearchedNames {
+  return { names: destinations.map(({ name }) => name), dishNames: [] };
 }
 
 export function DestinationList<T extends Destination>({
@@ -34,6 +40,7 @@ export function DestinationList<T extends Destination>({
     () => destinations?.filter(({ name }) => search?.matchesName(name) ?? true) ?? [],
     [destinations, search],
   );
+  useSearchPreparation(destinations, searchedNames);
   const hasAny = Boolean(destinations?.length);
 
   function emptyState(): ReactElement | false {

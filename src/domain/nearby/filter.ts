@@ -1,9 +1,11 @@
+import { fullName } from '@/domain/places/fullName';
 import type { IsStarred } from '@/domain/places/stars';
 import type { Category } from '@/domain/places/types';
 import type { Dish } from '@/domain/rating/dish';
 import type { Menu } from '@/domain/rating/menu';
 import type { RatedPlace } from '@/domain/rating/ratePlace';
 import type { Search } from '@/domain/search/createSearch';
+import type { SearchedNames } from '@/domain/search/prepareForSearch';
 
 export interface PlaceFilter {
   /** None means all. */
@@ -37,10 +39,7 @@ export function isDishFound({ name, match }: Dish, search: Search): boolean {
 
 /** A chain is also found by its brand: 메가엠지씨커피 is 메가커피 to everyone else. */
 export function isNameFound({ place, menu }: RatedPlace, search: Search): boolean {
-  return (
-    search.matchesName(place.name + place.branch) ||
-    (!!menu?.brand && search.matchesName(menu.brand))
-  );
+  return search.matchesName(fullName(place)) || (!!menu?.brand && search.matchesName(menu.brand));
 }
 
 /** Places whose name, menu or hint answers the search. */
@@ -57,4 +56,20 @@ export function searchPlaces(places: RatedPlace[], search: Search | null): Rated
       isNameFound(rated, search) ||
       (!!rated.hint && isDishFound(rated.hint, search)),
   );
+}
+
+/** Every name that `searchPlaces` may look at. */
+export function searchedNames(places: readonly RatedPlace[]): SearchedNames {
+  const menus = [...new Set(places.flatMap(({ menu }) => menu ?? []))];
+  const dishes = [
+    ...menus.flatMap((menu) => menu.dishes),
+    ...places.flatMap(({ hint }) => hint ?? []),
+  ];
+  return {
+    names: [
+      ...places.map(({ place }) => fullName(place)),
+      ...menus.flatMap(({ brand }) => brand ?? []),
+    ],
+    dishNames: dishes.flatMap(({ name, match }) => (match ? [name, match.dishName] : name)),
+  };
 }

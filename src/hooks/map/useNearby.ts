@@ -1,13 +1,20 @@
 import { useMemo, useState } from 'react';
 
 import { centreOf, contains } from '@/domain/geo/bounds';
-import { filterPlaces, NO_FILTER, searchPlaces, type PlaceFilter } from '@/domain/nearby/filter';
+import {
+  filterPlaces,
+  NO_FILTER,
+  searchedNames,
+  searchPlaces,
+  type PlaceFilter,
+} from '@/domain/nearby/filter';
 import type { Viewpoint } from '@/domain/nearby/placeLists';
 import type { RatedPlace } from '@/domain/rating/ratePlace';
 import { useArea, type Area } from '@/hooks/area/useArea';
 import { useConcerns } from '@/hooks/useConcerns';
 import { useRater } from '@/hooks/useFoodTable';
 import { useSearch, type SearchState } from '@/hooks/useSearch';
+import { useSearchPreparation } from '@/hooks/useSearchPreparation';
 import { useIsStarred } from '@/hooks/useStars';
 
 import { useMapCamera, type MapCamera } from './useMapCamera';
@@ -41,6 +48,7 @@ export function useNearby(mapAspect: number): Nearby {
     () => area.places.filter((place) => contains(view, place)).map(rate),
     [area.places, view, rate],
   );
+  useSearchPreparation(inView, searchedNames);
   const found = useMemo(() => searchPlaces(inView, search), [inView, search]);
   const shown = useMemo(() => filterPlaces(found, filter, isStarred), [found, filter, isStarred]);
 
