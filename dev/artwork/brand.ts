@@ -1,6 +1,6 @@
 import { darkPalette, lightPalette } from '@/theme/palette';
 
-import { centredSvg, SCREEN_SCALES, type Drawing } from './drawing';
+import { centredSvg, type Drawing } from './drawing';
 
 const TEAL = lightPalette.accent.fill;
 const WHITE = lightPalette.onAccent;
@@ -49,8 +49,8 @@ function tile(cornerRadius: number): string {
 /** Android's launchers may crop all but the middle 61% of an adaptive icon. */
 const ADAPTIVE_SPAN = 150;
 
-function brand(name: string, svg: string, scales: readonly number[] = [1]): Drawing {
-  return { path: `brand/${name}`, svg, scales };
+function brand(name: string, svg: string): Drawing {
+  return { path: `brand/${name}`, svg, scales: [1] };
 }
 
 export const BRAND_DRAWINGS: Drawing[] = [
@@ -60,5 +60,6 @@ export const BRAND_DRAWINGS: Drawing[] = [
   brand('splash-light', centredSvg(640, mark(lightPalette.accent.ink, TEAL), 100)),
   brand('splash-dark', centredSvg(640, mark(darkPalette.text, darkPalette.accent.fill), 100)),
   brand('favicon', centredSvg(48, tile(22), 100)),
-  brand('mark', centredSvg(72, tile(24), 100), SCREEN_SCALES),
+  // Shown at 72 points. One dense file, because a browser would take the 1x file of a set.
+  brand('mark', centredSvg(216, tile(24), 100)),
 ];
