@@ -1,18 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import type { SourceLists } from '@/domain/places/survey';
 import type { Place } from '@/domain/places/types';
-import { loadStateOf, type LoadState } from '@/hooks/loadState';
+import { hasLoaded, loadStateOf, type LoadState } from '@/hooks/loadState';
 import { resourceQuery, savedQuery } from '@/hooks/resourceQuery';
 import { useServices } from '@/hooks/useServices';
 import type { Resource } from '@/services/cache/types';
 import type { Listing } from '@/services/sources';
 
-export interface Listings {
-  /** The same array until one of its lists changes. */
-  lists: Listing<Place>[];
+interface Listings {
+  /** The same object until something in it changes. */
+  given: SourceLists;
   load: LoadState;
 }
 
@@ -28,5 +29,8 @@ export function useListings(resources: Resource<Listing<Place>>[], isSavedOnly: 
   const latest = queries.flatMap(({ data }) => data?.value ?? []);
   const [lists, setLists] = useState(latest);
   if (!shallowEqual(lists, latest)) setLists(latest);
-  return { lists, load: loadStateOf(queries) };
+
+  const load = loadStateOf(queries);
+  const isComplete = !isSavedOnly && hasLoaded(load);
+  return { given: useMemo(() => ({ lists, isComplete }), [lists, isComplete]), load };
 }

@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
 
-import { contains, type Bounds } from '@/domain/geo/bounds';
+import type { Bounds } from '@/domain/geo/bounds';
 import { regionsTouching } from '@/domain/geo/outlines';
 import type { RegionCode } from '@/domain/geo/regions';
 import { snapToTiles, tilesCovering, type Tile } from '@/domain/geo/tiles';
-import { mergePlaces } from '@/domain/places/merge';
-import { STORE_SOURCE, TOUR_SOURCE } from '@/domain/places/sourceIds';
-import type { Survey } from '@/domain/places/survey';
-import { combineLoads, hasLoaded, type LoadState } from '@/hooks/loadState';
+import { createSurvey, type Survey } from '@/domain/places/survey';
+import { combineLoads, type LoadState } from '@/hooks/loadState';
 import { useServices } from '@/hooks/useServices';
 
 import { useListings } from './useListings';
@@ -41,10 +39,7 @@ function planFor(view: Bounds | null): Plan {
 export function useSurvey(view: Bounds | null): Surveyed {
   const { resources, sources } = useServices();
   const { bounds, tiles, regions } = useMemo(() => planFor(view), [view]);
-  const cityLists = useMemo(
-    () => sources.places.cityLists.filter(({ region }) => regions.includes(region)),
-    [sources, regions],
-  );
+  const cityLists = sources.places.cityLists.filter(({ region }) => regions.includes(region));
   const isTooWide = tiles === null;
   const savedTiles = useSavedTiles(isTooWide ? bounds : null);
 
@@ -62,48 +57,10 @@ export function useSurvey(view: Bounds | null): Surveyed {
     isTooWide,
   );
 
-  const places = useMemo(() => {
-    const curated = [...tour.lists, ...cities.lists].flatMap(({ items }) =>
-      items.filter((place) => contains(bounds, place)),
-    );
-    return mergePlaces(
-      curated,
-      stores.lists.flatMap(({ items }) => items),
-    );
-  }, [bounds, tour.lists, cities.lists, stores.lists]);
-
-  const [hasTour, hasCities, hasStores] = [tour, cities, stores].map(
-    ({ load }) => !isTooWide && hasLoaded(load),
-  );
   const survey = useMemo(
-    (): Survey => ({
-      bounds,
-      places,
-      completeSources: [
-        ...(hasTour ? [TOUR_SOURCE] : []),
-        ...(hasCities ? cityLists.map(({ region }) => region) : []),
-        ...(hasStores ? [STORE_SOURCE] : []),
-      ],
-      mayList: (sourceId) =>
-        [...tour.lists, ...cities.lists, ...stores.lists].some(
-          ({ items, skippedIds }) =>
-            skippedIds.some((id) => id === null || id === sourceId) ||
-            items.some(({ id }) => id === sourceId),
-        ),
-    }),
-    [
-      bounds,
-      places,
-      hasTour,
-      hasCities,
-      hasStores,
-      cityLists,
-      tour.lists,
-      cities.lists,
-      stores.lists,
-    ],
+    () => createSurvey(bounds, { tour: tour.given, cities: cities.given, stores: stores.given }),
+    [bounds, tour.given, cities.given, stores.given],
   );
-
   return {
     survey,
     isTooWide,
