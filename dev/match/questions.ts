@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { foldText } from '@/domain/matching/normalise';
 import { CATEGORIES, type Category } from '@/domain/places/types';
 
 export interface Question {
@@ -15,7 +16,7 @@ const questionLine = z.object(
     category: z
       .string('"category" must be text')
       .nullish()
-      .transform((text) => text?.trim().toLowerCase() || 'restaurant')
+      .transform((text) => foldText(text ?? '').replace('é', 'e') || 'restaurant')
       .pipe(z.enum(CATEGORIES, `"category" must be one of ${CATEGORIES.join(', ')}`)),
   },
   'expected one JSON object',

@@ -7,6 +7,7 @@ import { SALTED_AT_TABLE } from './knowledge/dishKinds';
 import { LEAST_SODIUM } from './knowledge/rows';
 import { SIMILAR_DISHES, VAGUE_NAMES } from './knowledge/similarDishes';
 import { SYNONYMS } from './knowledge/synonyms';
+import { hasRealWeight } from './portions';
 import type { DishMatch } from './types';
 import { anyOf, keysByWord, listOf, setOf } from './words';
 
@@ -64,35 +65,39 @@ function matchRows(name: string, rows: FoodNutrition[]): DishMatch | null {
   };
 }
 
-export function createDishBook(index: FoodIndex): DishBook {
-  const resolve = memoise((name: string) => sameDish(name) ?? asSimilar(similarDish(name)));
+/** Tries a name itself, then each of its synonyms. */
+function matchAnyName(name: string, rowsOf: (name: string) => FoodNutrition[]): DishMatch | null {
+  const everyday = everydayName(name);
+  for (const each of new Set([name, everyday, ...listOf(OTHER_NAMES.get(everyday) ?? name)])) {
+    const match = matchRows(each, rowsOf(each));
+    if (match) return match;
+  }
+  return null;
+}
 
-  function sameDish(name: string): DishMatch | null {
-    const everyday = everydayName(name);
-    const others = OTHER_NAMES.get(everyday);
-    let product: DishMatch | null = null;
-    for (const each of others ? new Set([name, everyday, ...listOf(others)]) : [name]) {
-      const rows = index.dishesNamed(each);
-      // One chain's product gives way to the everyday dish: its 후라이드 치킨 to 닭튀김.
-      if (rows.length === 0 && product) continue;
-      const match = matchRows(each, rows.concat(index.productsNamed(each)));
-      if (match && rows.length > 0) return match;
-      product ??= match;
-    }
-    // Nor can the one product that is called just 샐러드 speak for every salad.
-    return index.isFamily(name) && STAND_INS.has(name)
-      ? (asSimilar(standIn(name)) ?? product)
-      : product;
+export function createDishBook(index: FoodIndex): DishBook {
+  /** Chains' rows join in where the dish's own have no real weight. */
+  function dishRows(name: string): FoodNutrition[] {
+    const rows = index.dishesNamed(name);
+    return rows.length === 0 || rows.some(hasRealWeight)
+      ? rows
+      : rows.concat(index.productsNamed(name));
   }
 
   function standIn(name: string): DishMatch | null {
     const other = standInFor(name);
-    return other === undefined ? null : lookUp(other);
+    return other === undefined ? null : asSimilar(lookUp(other));
   }
 
-  function similarDish(name: string): DishMatch | null {
-    return standIn(name) ?? (VAGUE.has(name) ? null : matchRows(name, index.rowsUnder(name)));
-  }
+  const resolve = memoise(
+    (name: string) =>
+      matchAnyName(name, dishRows) ??
+      // The one product that is called just 샐러드 cannot speak for its whole family.
+      (index.isFamily(name) ? standIn(name) : null) ??
+      matchAnyName(name, index.productsNamed) ??
+      standIn(name) ??
+      (VAGUE.has(name) ? null : asSimilar(matchRows(name, index.rowsUnder(name)))),
+  );
 
   function lookUp(name: string): DishMatch | null {
     // Most questions are fragments of a name, which are not worth remembering.

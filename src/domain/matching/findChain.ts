@@ -33,7 +33,7 @@ export function createChainFinder(
   rowsByBrand: ReadonlyMap<string, FoodNutrition[]>,
 ): Matcher['findChain'] {
   const brands = brandsBySign([...rowsByBrand.keys()]);
-  const findSigns = createWordFinder([...brands.keys(), ...listOf(NOT_BRANDS)]);
+  const findSigns = createWordFinder(new Set([...brands.keys(), ...listOf(NOT_BRANDS)]));
   const sellsMeals = memoise((brand: string) => {
     const rows = rowsByBrand.get(brand) ?? [];
     return rows.filter((row) => serve(row)?.course === 'meal').length > rows.length / 2;

@@ -1,13 +1,12 @@
 import type { FoodNutrition } from '@/domain/food';
 
 import { addTo, memoise } from './collections';
-import { FAMILY_ENDINGS } from './knowledge/productFamilies';
 import { UNSERVED_ROWS } from './knowledge/rows';
 import { dishKey } from './normalise';
 import { readProductName } from './productName';
-import { familyNames, familyOf, rowNames } from './rowNames';
+import { extraEndings, familyNames, familyOf, rowNames } from './rowNames';
 import type { Pause } from './types';
-import { anyOf, listOf } from './words';
+import { anyOf } from './words';
 
 type RowGroups = Map<string, FoodNutrition[]>;
 
@@ -27,7 +26,6 @@ export interface FoodIndex {
 }
 
 const UNSERVED = anyOf(UNSERVED_ROWS);
-const EXTRA_ENDINGS = new Map(Object.entries(FAMILY_ENDINGS));
 const SLICE_LENGTH = 1000;
 
 async function inSlices<Item>(
@@ -54,7 +52,7 @@ function indexProducts(rowsByFamily: RowGroups): (name: string) => FoodNutrition
 
   const byLastLetter = new Map<string, { ending: string; family: string }[]>();
   for (const family of rowsByFamily.keys()) {
-    const endings = new Set([...familyNames(family), ...listOf(EXTRA_ENDINGS.get(family) ?? '')]);
+    const endings = new Set([...familyNames(family), ...extraEndings(family)]);
     for (const ending of endings) addTo(byLastLetter, ending.slice(-1), { ending, family });
   }
 

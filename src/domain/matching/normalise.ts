@@ -30,8 +30,7 @@ export function bareText(text: string): string {
 }
 
 const STANDARD_SPELLING = keysByWord(SPELLINGS);
-// The standard forms are found too, so that no variant is seen inside one: 샤브 in 샤브샤브.
-const findSpellings = createWordFinder([...STANDARD_SPELLING.keys(), ...Object.keys(SPELLINGS)]);
+const findSpellings = createWordFinder(new Set(STANDARD_SPELLING.keys()));
 
 /** The form in which dish names are looked up: bare, with one spelling for each word. */
 export function dishKey(text: string): string {

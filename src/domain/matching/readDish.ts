@@ -1,7 +1,7 @@
 import type { Category } from '@/domain/places/types';
 
 import { memoise } from './collections';
-import { asSimilar, everydayName, standInFor, type DishBook } from './dishBook';
+import { ADDED_NAMES, asSimilar, everydayName, standInFor, type DishBook } from './dishBook';
 import { CAFE_HEAD_WORDS } from './knowledge/cafeHeadWords';
 import { HEAD_WORDS, NO_DISH } from './knowledge/headWords';
 import { FILLED_SIDES, MAIN_INGREDIENTS, UNLISTED_MEATS } from './knowledge/ingredients';
@@ -35,6 +35,7 @@ const cuesOf = memoise((table: WordTable) =>
 
 /** 항정 reads as 삼겹살 does, and 링귀니 as 파스타. */
 function headBehind(name: string): WordTable | undefined {
+  if (!ADDED_NAMES.has(name)) return undefined;
   return HEADS.get(everydayName(name)) ?? HEADS.get(standInFor(name) ?? '');
 }
 
@@ -91,16 +92,16 @@ export function readDish(
     if (!plain && STOPS.has(head)) return null;
     if (head === name && plain?.closeness === 'same') return plain;
 
-    const cues = HEADS.get(head) ?? (plain ? headBehind(head) : undefined);
+    const cues = HEADS.get(head) ?? headBehind(head);
     if (!plain && !cues) continue;
     const cued = cues && byCue(book, cues, `${note} ${name}`);
     if (cued === null) return null;
 
     const modifiers = before && before.replace(PLAIN, '');
     const whole = modifiers === '' ? plain : book(modifiers + head);
-    // 숯불 changes nothing in 숯불닭갈비, but a cue knows that 숯불치킨 is not fried.
     if (whole?.closeness === 'same' && modifiers !== '') return whole;
 
+    // Cues outrank plain words: 숯불 changes nothing in 숯불닭갈비, but 숯불치킨 is not fried.
     const kind = asSimilar(cued ?? byIngredient(book, modifiers, head)) ?? whole;
     if (!kind && NEVER_GUESSED.has(everydayName(head))) return null;
     const match = kind ?? asSimilar(plain);

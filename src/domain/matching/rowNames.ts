@@ -1,9 +1,13 @@
 import { memoise } from './collections';
+import { FAMILY_ENDINGS } from './knowledge/productFamilies';
 import { ROW_NAMES } from './knowledge/rows';
 import { dishKey } from './normalise';
 import { listOf } from './words';
 
 const SPECIAL_NAMES = new Map(Object.entries(ROW_NAMES));
+const EXTRA_ENDINGS = new Map(
+  Object.entries(FAMILY_ENDINGS).map(([family, words]) => [family, listOf(words)]),
+);
 const BRACKETS = /\(([^()]*)\)/;
 
 /** What the table files a row under: 국밥 for 국밥_순대국밥. */
@@ -14,13 +18,20 @@ export function familyOf(foodName: string): string {
 
 /** 닭볶음(닭갈비) and 리소토/리조또 each hold two names. The bracketed one is the commoner. */
 export const familyNames = memoise((family: string): string[] => {
+  const special = SPECIAL_NAMES.get(family);
+  if (special) return listOf(special);
   if (!family.includes('(') && !family.includes('/')) return [dishKey(family)];
   const names = [BRACKETS.exec(family)?.[1] ?? '', ...family.replace(BRACKETS, '').split('/')];
   return names.map(dishKey).filter(Boolean);
 });
 
+/** How names in a family end, besides in the family's own name: 아메리카노 is a 커피. */
+export function extraEndings(family: string): string[] {
+  return EXTRA_ENDINGS.get(family) ?? [];
+}
+
 /** Says a shared part once: 도토리묵 and 묵무침 make 도토리묵무침, 순대국밥 and 국밥 make 순대국밥. */
-export function joinName(detail: string, head: string): string {
+function joinName(detail: string, head: string): string {
   for (let shared = head.length; shared > 0; shared--) {
     if (detail.endsWith(head.slice(0, shared))) return detail + head.slice(shared);
   }
@@ -36,5 +47,6 @@ export function rowNames(foodName: string): string[] {
   const heads = familyNames(family);
   if (family === foodName) return heads;
   const detail = dishKey(foodName.slice(family.length + 1));
+  if (extraEndings(family).some((ending) => detail.endsWith(ending))) return [detail];
   return heads.map((head) => joinName(detail, head));
 }

@@ -10,7 +10,7 @@ const ET_CETERA =
 
 /** A price ends its dish, and becomes a tab. Separators inside a pair of brackets do not count. */
 const ENTRY = new RegExp(
-  `(?: ?(?:${anyOf(HALF_NAMES).source})/)?(?:[([][^()[\\]]{0,120}[)\\]]|\\d/\\d(?!\\d)|[^/,;|·ㆍ•、\\t]){1,4000}`,
+  `(?: ?(?:${anyOf(HALF_NAMES).source})/)?(?:[([][^()[\\]]{0,120}[)\\]]|\\d(?:/\\d|,\\d{3})(?!\\d)|[^/,;|·ㆍ•、\\t]){1,4000}`,
   'gi',
 );
 const EMPTY_BRACKETS = /[([][ /,~-]{0,9}[)\]]/g;
@@ -20,6 +20,7 @@ const HANJA_SIZES = /[大中小]/g;
 
 function tidy(entry: string): string {
   return entry
+    .replace(/ ?\t/g, '')
     .replace(/\s+/g, ' ')
     .replace(EMPTY_BRACKETS, '')
     .trimEnd()

@@ -48,8 +48,7 @@ function pairAt(text: string, index: number): number {
 }
 
 /** Finds words of two characters or more, the longest at each position. They may overlap. */
-export function createWordFinder(words: Iterable<string>): (text: string) => FoundWord[] {
-  const known = new Set(words);
+export function createWordFinder(known: ReadonlySet<string>): (text: string) => FoundWord[] {
   const longestByOpening = new Map<number, number>();
   known.forEach((word) => {
     const opening = pairAt(word, 0);

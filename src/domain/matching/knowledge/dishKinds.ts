@@ -32,7 +32,7 @@ export const KINDS_BY_ENDING: readonly [PortionKind, DishKind['course'], Words][
   ],
   ['plainRice', 'side', '팥밥 율무밥 연잎밥 주먹밥'],
   ['grill', 'meal', '수육 족발 머리고기 동파육'],
-  ['braise', 'meal', '닭갈비 떡볶이 라볶이 쫄볶이 김치찜 순대볶음'],
+  ['braise', 'meal', '닭갈비 떡볶이 라볶이 쫄볶이 김치찜 순대볶음 버섯소불고기'],
   ['friedChicken', 'meal', '닭튀김 닭다리튀김 닭강정'],
   ['plate', 'meal', '만두 월남쌈 가스 탕수육 깐풍기 라조기 난자완스 유산슬 팔보채 양장피 마파두부'],
   ['plate', 'meal', '모둠회 게장 순대 두부김치 고추잡채'],

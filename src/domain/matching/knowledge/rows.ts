@@ -1,6 +1,6 @@
 import type { Words, WordTable } from '../words';
 
-/** A row's name in the table, without spaces: the names to use in place of the ones it suggests. */
+/** A row or family of the table, without spaces: names to use in place of those it suggests. */
 export const ROW_NAMES: WordTable = {
   '낙지탕(맑은탕)': '낙지맑은탕',
   '제육(돼지고기수육)': '돼지고기수육',
@@ -8,8 +8,7 @@ export const ROW_NAMES: WordTable = {
   '토스트(식빵)': '토스트',
   '완자전_소고기(동그랑땡/육원전)': '동그랑땡',
   '넙치(광어)회덮밥_양념장': '광어회덮밥',
-  과ㆍ채주스_혼합과일주스: '혼합과일주스',
-  과ㆍ채주스_당근: '당근주스',
+  과ㆍ채주스: '주스',
   곱창볶음_돼지껍데기: '돼지껍데기볶음',
   닭찜_안동찜닭: '안동찜닭',
   '덮밥_돼지고기(제육)': '제육덮밥',

@@ -72,7 +72,7 @@ export const SIMILAR_DISHES: WordTable = {
   등심스테이크: '스테이크 티본 립아이 포터하우스 토마호크',
   삼겹살: '목살 목심 항정살 항정 가브리살 뒷고기',
   소갈비: '갈비 갈비살 늑간살',
-  육회: '육사시미 뭉티기',
+  육회: '육사시미 뭉티기 육회무침',
   소불고기: '불고기',
   수육: '편육',
   안심스테이크: '안심 샤토브리앙',
@@ -131,6 +131,7 @@ export const SIMILAR_DISHES: WordTable = {
   아인슈페너: '크림커피',
   카페라떼: '플랫화이트 코르타도',
   카라멜마키아토: '마키아토',
+  블랙밀크티: '밀크티',
   흑당버블티: '버블티',
 };
 
@@ -144,10 +145,10 @@ export const SIMILAR_IN_CAFES: WordTable = {
   카페모카: '모카',
 };
 
-/** These end like a dish of the table but are something else, so the search stops at them. */
+/** These end like another dish but are not one, so without a row of their own they match none. */
 export const FALSE_FRIENDS: Words = `
   밥버거 팟퐁카레 마제소바 아부라소바 야끼소바 야키소바 버터치킨 누룽지탕
-  납작만두 올챙이국수 만두피 숙회`;
+  납작만두 올챙이국수 숙회 팬케이크 소금빵`;
 
 /** Too wide a word to take any of the rows filed under it: 덮밥 may be on anything. */
 export const VAGUE_NAMES: Words = `

@@ -3,6 +3,7 @@ import type { WordTable } from '../words';
 /**
  * Standard spelling: its variants. Applied anywhere in menu, shop and row names, so every other
  * table here is written in the standard spellings. A variant needs two characters or more.
+ * A word that holds a variant lists itself too, so that the 커리 in 베이커리 is left alone.
  */
 export const SPELLINGS: WordTable = {
   // Korean
@@ -26,7 +27,7 @@ export const SPELLINGS: WordTable = {
   무국: '뭇국 무우국',
   북어국: '북엇국',
   삼겹: '삽겹',
-  샤브샤브: '샤부샤부 샤브 샤부',
+  샤브샤브: '샤브샤브 샤부샤부 샤브 샤부',
   선지국: '선짓국',
   설렁탕: '설농탕 설롱탕',
   소고기: '쇠고기',
@@ -48,7 +49,7 @@ export const SPELLINGS: WordTable = {
   가스: '까스 카츠 가츠 까츠',
   돈가스: '돈카스',
   깐쇼: '깐소',
-  꿔바로우: '궈바로우 꿔바러우 꿔바로',
+  꿔바로우: '꿔바로우 궈바로우 꿔바러우 꿔바로',
   돈코츠: '돈고츠 돈꼬츠',
   라멘: 'ramen',
   소유라멘: '쇼유라멘',
@@ -93,9 +94,8 @@ export const SPELLINGS: WordTable = {
   만주: '만쥬',
   바게트: '바게뜨',
   베이글: 'bagel',
-  // Listed so that the 커리 at their end is not read as curry.
-  베이커리: 'bakery',
-  케이커리: 'cakery',
+  베이커리: '베이커리 bakery',
+  케이커리: '케이커리 cakery',
   브레드: '브래드',
   소보로: '소보루',
   와플: 'waffle',
@@ -119,7 +119,7 @@ export const SPELLINGS: WordTable = {
   바닐라: 'vanilla',
   쉐이크: '셰이크',
   아메리카노: 'americano',
-  아인슈페너: '아인슈패너 아인스패너 아인스페너 슈페너 슈패너 einspanner',
+  아인슈페너: '아인슈페너 아인슈패너 아인스패너 아인스페너 슈페너 슈패너 einspanner',
   아포가토: '아포카토 아포가또 아포카또 affogato',
   에스프레소: 'espresso',
   요거트: '요구르트',
