@@ -1,4 +1,5 @@
 import { distanceM, type LatLng } from '@/domain/geo/distance';
+import { addTo } from '@/domain/matching/collections';
 
 import { findNamesake } from './samePlace';
 import { contentIdOf } from './sourceIds';
@@ -15,12 +16,6 @@ const RELISTED_M = 15;
 
 function cellOf({ lat, lng }: LatLng): number {
   return Math.floor(lat * CELLS_PER_DEGREE) * CELLS_PER_ROW + Math.floor(lng * CELLS_PER_DEGREE);
-}
-
-function file<K>(index: Map<K, Place[]>, key: K, place: Place): void {
-  const places = index.get(key);
-  if (places) places.push(place);
-  else index.set(key, [place]);
 }
 
 function combine(first: Place, others: Place[]): Place {
@@ -52,18 +47,18 @@ export function mergePlaces(curated: readonly Place[], stores: readonly Place[])
 
   for (const place of curated) {
     const first = findCurated(place);
-    if (first) file(duplicates, first, place);
+    if (first) addTo(duplicates, first, place);
     else {
       firsts.push(place);
-      for (const offset of NEIGHBOUR_OFFSETS) file(curatedNear, cellOf(place) + offset, place);
+      for (const offset of NEIGHBOUR_OFFSETS) addTo(curatedNear, cellOf(place) + offset, place);
     }
   }
   for (const store of stores) {
     const first = findCurated(store) ?? findRelisted(store);
-    if (first) file(duplicates, first, store);
+    if (first) addTo(duplicates, first, store);
     else {
       firsts.push(store);
-      file(storesByName, store.name, store);
+      addTo(storesByName, store.name, store);
     }
   }
   return firsts.map((place) => {

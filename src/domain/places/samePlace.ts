@@ -10,6 +10,11 @@ const SIMILAR_NAME_M = 40;
 const MIN_SHARED_START = 3;
 /** Longer than 칼국수 or 해장국, in which the names of unrelated neighbours end. */
 const MIN_SHARED_END = 5;
+/** Store listings often hold only part of the name, which suffices at the same entrance. */
+const PARTIAL_NAME_M = 10;
+const MIN_PARTIAL_NAME_LENGTH = 2;
+/** Names that describe a type of shop and so identify none. */
+const GENERIC_NAME = /^(카페|커피|식당|분식|치킨|김밥|국수|칼국수|국밥|해장국|베이커리|본점)$/;
 
 const COMPANY_WORDS = /주식회사|유한회사|합자회사|농업회사법인|영농조합법인|㈜/g;
 const BRACKETED = /\([^()]*\)|\[[^[\]]*\]/g;
@@ -31,13 +36,17 @@ function coreNamesOf(place: Place): string[] {
   return names;
 }
 
-function reachM(a: string, b: string): number {
+/** The largest distance at which names `a` and `b` denote one place, or -1 if they never do. */
+function getMaxMatchDistanceM(a: string, b: string): number {
   if (a === b) return SAME_PLACE_M;
   const [short, long] = a.length < b.length ? [a, b] : [b, a];
   const isAlike =
     (short.length >= MIN_SHARED_START && long.startsWith(short)) ||
     (short.length >= MIN_SHARED_END && long.endsWith(short));
-  return isAlike ? SIMILAR_NAME_M : -1;
+  if (isAlike) return SIMILAR_NAME_M;
+  const isPartialName =
+    short.length >= MIN_PARTIAL_NAME_LENGTH && long.includes(short) && !GENERIC_NAME.test(short);
+  return isPartialName ? PARTIAL_NAME_M : -1;
 }
 
 /** The candidate that is, by name and distance, the same real place: the likest, then the nearest. */
@@ -48,7 +57,8 @@ export function findNamesake<T extends Place>(place: Place, candidates: readonly
     if (metres > SAME_PLACE_M) continue;
     let reach = -1;
     for (const ours of coreNamesOf(place)) {
-      for (const theirs of coreNamesOf(candidate)) reach = Math.max(reach, reachM(ours, theirs));
+      for (const theirs of coreNamesOf(candidate))
+        reach = Math.max(reach, getMaxMatchDistanceM(ours, theirs));
     }
     if (metres > reach) continue;
     if (!best || reach > best.reach || (reach === best.reach && metres < best.metres)) {
