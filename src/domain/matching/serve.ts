@@ -32,6 +32,13 @@ const kindOfName = memoise((foodName: string) => {
   return BY_ENDING.get(ending ?? '') ?? null;
 });
 
+/** A lighter sandwich scores well through its size alone, so it is classified with the snacks. */
+const MIN_MEAL_SANDWICH_G = 120;
+
+function isSnackSized(row: FoodNutrition): boolean {
+  return hasRealWeight(row) && row.servingG < MIN_MEAL_SANDWICH_G;
+}
+
 /** A row as one person would be served it, or null if its figures cannot be believed. */
 export function serve(row: FoodNutrition): Serving | null {
   // A chain may call its product anything, so only the family says what it is.
@@ -42,6 +49,7 @@ export function serve(row: FoodNutrition): Serving | null {
     course = MAIN_INGREDIENT.test(dishKey(row.foodName)) ? 'meal' : 'side';
     if (course === 'side') kind = 'sideDish';
   }
+  if (course === 'meal' && kind === 'sandwich' && isSnackSized(row)) course = 'sweet';
   if (!isBelievable(row, kind)) return null;
   // With no kind to judge it by, any real weight is taken at its word.
   return (known ? isOnePortion(row, kind, course) : hasRealWeight(row))
