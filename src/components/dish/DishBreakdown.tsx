@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,13 @@ import { DishRow } from './DishRow';
 import { DishSummary } from './DishSummary';
 import { MatchedFood } from './MatchedFood';
 import { NutrientCards } from './NutrientCards';
+
+/** Only the temperature is translated. Sizes and crusts are the chain's own names. */
+function translateVariantLabel(t: TFunction, label: string): string {
+  return label
+    .replace('Hot', t('dish.temperature.hot'))
+    .replace('Iced', t('dish.temperature.iced'));
+}
 
 /** Every figure behind a dish's score, for whichever of its sizes is chosen. */
 export function DishBreakdown({
@@ -37,7 +45,7 @@ export function DishBreakdown({
           label={t('dish.variants')}
           options={listed.variants.map(({ label }) => label)}
           selected={variant?.label}
-          labelOf={(label) => label}
+          labelOf={(label) => translateVariantLabel(t, label)}
           onSelect={setChosenLabel}
         />
       )}
