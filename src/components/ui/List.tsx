@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { layout } from './layout';
+import { ListCell } from './ListCell';
 import { useBottomClearance } from './Screen';
 import { Section } from './Section';
 
@@ -50,6 +51,7 @@ export function List<T extends object>({
           {isHeading(item) ? <Section title={item.heading} note={item.note} /> : renderRow(item)}
         </View>
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         header ? <View style={[layout.listRow, layout.stack]}>{header}</View> : null
       }
