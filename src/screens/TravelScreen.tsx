@@ -17,7 +17,10 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useIsTextLarge } from '@/theme/textScale';
 import { space } from '@/theme/tokens';
 
-const MAINLAND_AND_JEJU: Bounds = { south: 33.05, west: 125.5, north: 38.7, east: 130 };
+/** Includes Jeju, Ulleungdo and Dokdo. */
+const COUNTRY_BOUNDS: Bounds = { south: 33.05, west: 125.65, north: 38.7, east: 132.05 };
+/** Region labels overlap below 48 points per degree of longitude. */
+const MIN_MAP_WIDTH = 310;
 
 export function TravelScreen(): ReactElement {
   const { t, i18n } = useTranslation();
@@ -36,13 +39,15 @@ export function TravelScreen(): ReactElement {
         <AppText variant="small" ink="secondary">
           {t('travel.intro')}
         </AppText>
-        <MapFrame
-          aspectRatio={0.68}
-          label={t('travel.mapLabel')}
-          camera={MAINLAND_AND_JEJU}
-          regions={regions}
-          onRegionPress={open}
-        />
+        <View style={styles.map}>
+          <MapFrame
+            aspectRatio={0.9}
+            label={t('travel.mapLabel')}
+            camera={COUNTRY_BOUNDS}
+            regions={regions}
+            onRegionPress={open}
+          />
+        </View>
         <Section title={t('travel.allRegions')}>
           <View role="group" aria-label={t('travel.allRegions')} style={styles.grid}>
             {regions.map(({ code, label }) => (
@@ -68,6 +73,7 @@ export function TravelScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  map: { width: '100%', minWidth: MIN_MAP_WIDTH, alignSelf: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   region: { flexGrow: 1, gap: 0, padding: space.md },
 });

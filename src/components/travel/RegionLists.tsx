@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 
 import type { RegionCode } from '@/domain/geo/regions';
+import { compareText } from '@/domain/matching/collections';
 import type { Search } from '@/domain/search/createSearch';
 import { runningFestivals } from '@/domain/travel/festivals';
 import type { AttractionType } from '@/domain/travel/types';
@@ -24,10 +25,14 @@ export const AttractionList = memo(function AttractionList({
 }: Props & { type: AttractionType }): ReactElement {
   const navigation = useAppNavigation();
   const { value, load } = useResource((resources) => resources.attractions(region, type));
+  const sortedAttractions = useMemo(
+    () => value && [...value.items].sort((a, b) => compareText(a.name, b.name)),
+    [value],
+  );
   return (
     <DestinationList
       kind={type}
-      destinations={value?.items}
+      destinations={sortedAttractions}
       load={load}
       search={search}
       renderRow={(attraction) => (
