@@ -1,10 +1,10 @@
-import { REGION_CODES, type RegionCode } from '@/domain/geo/regions';
+import type { RegionCode } from '@/domain/geo/regions';
 import { LANGUAGES, type Language } from '@/domain/language';
 import { darkPalette, lightPalette } from '@/theme/palette';
 
 import { SCREEN_SCALES, type Drawing } from './drawing';
 
-const SHORT_NAMES: Record<RegionCode, Record<Language, string>> = {
+const SHORT_NAMES: Record<RegionCode | 'ulleungdo' | 'dokdo', Record<Language, string>> = {
   seoul: { ko: '서울', en: 'Seoul' },
   busan: { ko: '부산', en: 'Busan' },
   daegu: { ko: '대구', en: 'Daegu' },
@@ -22,6 +22,8 @@ const SHORT_NAMES: Record<RegionCode, Record<Language, string>> = {
   gyeongbuk: { ko: '경북', en: 'Gyeongbuk' },
   gyeongnam: { ko: '경남', en: 'Gyeongnam' },
   jeju: { ko: '제주', en: 'Jeju' },
+  ulleungdo: { ko: '울릉도 •', en: 'Ulleungdo •' },
+  dokdo: { ko: '독도 •', en: 'Dokdo •' },
 };
 
 const FONT_SIZES: Record<Language, number> = { ko: 11.5, en: 10.5 };
@@ -37,9 +39,9 @@ function label(name: string, language: Language): string {
 }
 
 export const REGION_LABEL_DRAWINGS: Drawing[] = LANGUAGES.flatMap((language) =>
-  REGION_CODES.map((code) => ({
+  Object.entries(SHORT_NAMES).map(([code, names]) => ({
     path: `labels/${language}/${code}`,
-    svg: label(SHORT_NAMES[code][language], language),
+    svg: label(names[language], language),
     scales: SCREEN_SCALES,
   })),
 );

@@ -20,7 +20,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import { createMap } from './createMap';
 import { Ground } from './ground';
-import { decoration } from './imageMarker';
+import { createDecorativeMarker } from './imageMarker';
 import { PinLayer } from './pinLayer';
 import { regionLayer } from './regionLayer';
 import { Viewport } from './viewport';
@@ -93,10 +93,13 @@ export function BrowserMap(props: MapViewProps): ReactElement {
     [circle, palette, colours],
   );
   const dot = useMemo(
-    () => userPosition && decoration(userPosition, POSITION_IMAGE),
+    () => userPosition && createDecorativeMarker(userPosition, POSITION_IMAGE),
     [userPosition],
   );
-  const ring = useMemo(() => highlight && decoration(highlight, HIGHLIGHT_IMAGE), [highlight]);
+  const ring = useMemo(
+    () => highlight && createDecorativeMarker(highlight, HIGHLIGHT_IMAGE),
+    [highlight],
+  );
   useLayer(map, outlines);
   useLayer(map, reach);
   useLayer(map, dot);

@@ -21,8 +21,17 @@ export function imageIcon(image: ImageRequireSource, anchorX: number = 0.5): L.I
   });
 }
 
-export function decoration(at: LatLng, image: ImageRequireSource): L.Marker {
-  return L.marker(at, { icon: imageIcon(image), alt: '', interactive: false, keyboard: false });
+export function createDecorativeMarker(
+  at: LatLng,
+  image: ImageRequireSource,
+  anchorX?: number,
+): L.Marker {
+  return L.marker(at, {
+    icon: imageIcon(image, anchorX),
+    alt: '',
+    interactive: false,
+    keyboard: false,
+  });
 }
 
 interface ButtonOptions extends L.MarkerOptions {

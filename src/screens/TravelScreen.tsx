@@ -17,8 +17,8 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useIsTextLarge } from '@/theme/textScale';
 import { space } from '@/theme/tokens';
 
-/** Includes Jeju, Ulleungdo and Dokdo. */
-const COUNTRY_BOUNDS: Bounds = { south: 33.05, west: 125.65, north: 38.7, east: 132.05 };
+/** Includes Ulleungdo and Dokdo, and leaves room south of Jeju for the map provider's logo. */
+const COUNTRY_BOUNDS: Bounds = { south: 32.6, west: 125.65, north: 38.7, east: 132.05 };
 /** Region labels overlap below 48 points per degree of longitude. */
 const MIN_MAP_WIDTH = 310;
 
@@ -41,7 +41,7 @@ export function TravelScreen(): ReactElement {
         </AppText>
         <View style={styles.map}>
           <MapFrame
-            aspectRatio={0.9}
+            aspectRatio={0.84}
             label={t('travel.mapLabel')}
             camera={COUNTRY_BOUNDS}
             regions={regions}

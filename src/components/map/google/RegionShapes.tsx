@@ -10,6 +10,7 @@ import type { MapRegion } from '../types';
 
 import { toCoordinate } from './coordinates';
 import { ImageMarker } from './ImageMarker';
+import { ISLAND_LABELS } from './islandLabels';
 import { REGION_LABEL_IMAGES } from './regionLabelImages';
 import { REGION_LOOKS } from './regionLook';
 
@@ -27,7 +28,15 @@ export const RegionShapes = memo(function RegionShapes({
   const { card } = usePalette();
   const language = useTranslation().i18n.language as Language;
 
-  return regions.map(({ code, label, polygons }) => (
+  const islandMarkers = ISLAND_LABELS.map(({ position, anchorX, images }) => (
+    <ImageMarker
+      key={`${position.lng} ${language}`}
+      at={position}
+      anchorX={anchorX}
+      image={images[language]}
+    />
+  ));
+  const regionShapes = regions.map(({ code, label, polygons }) => (
     <Fragment key={code}>
       {polygons.map(({ outer, holes }, index) => (
         <Polygon
@@ -56,4 +65,5 @@ export const RegionShapes = memo(function RegionShapes({
       />
     </Fragment>
   ));
+  return [...regionShapes, ...islandMarkers];
 });
