@@ -12,14 +12,16 @@ export type Whereabouts =
 const DEADLINE_MS = 8000;
 const RECENT_FIX = { maxAge: minutesToMilliseconds(1), requiredAccuracy: 200 };
 
-async function currentFix(): Promise<Location.LocationObject | null> {
+async function getCurrentFix(mayAsk: boolean): Promise<Location.LocationObject | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const deadline = new Promise<null>((resolve) => {
     timer = setTimeout(() => resolve(null), DEADLINE_MS);
   });
-  const fix = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }).catch(
-    () => null,
-  );
+  const fix = Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.Balanced,
+    // Closing Android's accuracy dialog resumes the app, and a resume must not reopen it.
+    mayShowUserSettingsDialog: mayAsk,
+  }).catch(() => null);
   return Promise.race([fix, deadline]).finally(() => clearTimeout(timer));
 }
 
@@ -32,7 +34,7 @@ async function findWhereabouts(mayAsk: boolean): Promise<Whereabouts> {
 
   const fix =
     (await Location.getLastKnownPositionAsync(RECENT_FIX)) ??
-    (await currentFix()) ??
+    (await getCurrentFix(mayAsk)) ??
     // Underground there is no new fix, and the street above is the best guess.
     (await Location.getLastKnownPositionAsync({ maxAge: minutesToMilliseconds(30) }));
   if (!fix) return { status: 'notFound', position: null };

@@ -7,7 +7,7 @@ import { hasMoved, SEOUL_CITY_HALL, streetView } from '@/domain/geo/views';
 import { locate, type Whereabouts } from '@/services/location';
 
 /** Seoul is not searched while a position may still come, so as not to spend calls on it. */
-const POSITION_PATIENCE_MS = 4000;
+const POSITION_TIMEOUT_MS = 4000;
 /** Flat enough that the screen's width alone sets the zoom. */
 const CAMERA_ASPECT = 0.1;
 
@@ -42,20 +42,26 @@ export function useMapCamera(aspect: number): MapCamera {
   useEffect(() => {
     const stayOnSeoul = (): void =>
       setStance((now) => (now.target ? now : { ...now, target: SEOUL_CITY_HALL }));
-    const patience = setTimeout(stayOnSeoul, POSITION_PATIENCE_MS);
-    void locate({ mayAsk: true }).then((found) => {
-      setWhereabouts(found);
-      // A late position does not take the map away from an area that the user chose.
-      if (found.position) setStance((now) => (now.searched ? now : sentTo(found.position)));
-      else stayOnSeoul();
-    });
-    // People walk on with the phone in a pocket, and distances should follow them.
-    const stopFollowing = focusManager.subscribe((isBack) => {
-      if (isBack) void locate({ mayAsk: false }).then(setWhereabouts);
+    const timeout = setTimeout(stayOnSeoul, POSITION_TIMEOUT_MS);
+
+    let hasPosition = false;
+    const applyLocation = (location: Whereabouts): void => {
+      setWhereabouts(location);
+      if (!location.position) stayOnSeoul();
+      else if (!hasPosition) {
+        hasPosition = true;
+        // Only the first position moves the camera, and not after the user has searched an area.
+        setStance((current) => (current.searched ? current : sentTo(location.position)));
+      }
+    };
+    void locate({ mayAsk: true }).then(applyLocation);
+    // The position and the permission can both change while the app is in the background.
+    const unsubscribe = focusManager.subscribe((isFocused) => {
+      if (isFocused) void locate({ mayAsk: false }).then(applyLocation);
     });
     return () => {
-      clearTimeout(patience);
-      stopFollowing();
+      clearTimeout(timeout);
+      unsubscribe();
     };
   }, []);
 
