@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, createElement, useContext, type ReactElement } from 'react';
 
 import type { MapComponent, MapViewProps } from './types';
@@ -7,5 +8,6 @@ export const MapContext = createContext<MapComponent | null>(null);
 /** The map that the entry point handed to the app. */
 export function AppMap(props: MapViewProps): ReactElement | null {
   const component = useContext(MapContext);
-  return component && createElement(component, props);
+  const isHidden = !useIsFocused();
+  return component && createElement(component, { ...props, isHidden });
 }

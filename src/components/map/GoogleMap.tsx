@@ -19,6 +19,8 @@ import type { MapViewProps } from './types';
 
 const PLAIN_FLAT_MAP = {
   moveOnMarkerPress: false,
+  // `mapPadding` already includes the safe area, which iOS adds to it by default.
+  paddingAdjustmentBehavior: 'automatic',
   pitchEnabled: false,
   rotateEnabled: false,
   showsBuildings: false,
@@ -35,7 +37,7 @@ interface Tap {
 }
 
 /** Fills its parent. */
-export function GoogleMap(props: MapViewProps): ReactElement {
+export function GoogleMap(props: MapViewProps): ReactElement | null {
   const { camera, markers = [], highlight, userPosition, regions, circle, isStill } = props;
   const palette = usePalette();
   const colours = mapColours(palette);
@@ -64,6 +66,9 @@ export function GoogleMap(props: MapViewProps): ReactElement {
     if (pin) onMarkerPress(pin.id);
     else props.onBackgroundPress?.();
   }
+
+  // An Android map that is detached before `onMapReady` never draws its children afterwards.
+  if (props.isHidden && !isReady) return null;
 
   return (
     <MapView

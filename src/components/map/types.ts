@@ -35,6 +35,8 @@ export interface MapViewProps {
   padding?: { top: number; bottom: number };
   /** No panning or zooming, for a map inside a scrolling page. */
   isStill?: boolean;
+  /** True while another screen or tab covers the map. */
+  isHidden?: boolean;
   /** The view inside the padding: once the map is ready, and after each move. */
   onViewChange?: (view: Bounds) => void;
   onMarkerPress?: (id: string) => void;
