@@ -1,8 +1,8 @@
 import { WEIGHTED_NUTRIENT, type Concern } from '@/domain/scoring/constants';
 import { lowestScore, type Scores } from '@/domain/scoring/score';
 
-import type { ScoredDish } from './dish';
-import { isSnackMenu, type Menu } from './menu';
+import { isSnack, type ScoredDish } from './dish';
+import type { Menu } from './menu';
 
 const MAX_BETTER_CHOICES = 5;
 
@@ -25,10 +25,12 @@ export function isRecommendable({ match }: ScoredDish, concerns: readonly Concer
   });
 }
 
-/** Where meals are the trade, the best is a meal, however well the rice or the cola scores. */
+/** The best dish is a meal, unless the menu has no meal or a majority of snacks. */
 export function bestDishOf(menu: Menu, concerns: readonly Concern[]): ScoredDish | null {
   const meals = menu.scored.filter(({ match }) => match.course === 'meal');
-  const candidates = meals.length > 0 && !isSnackMenu(menu) ? meals : menu.scored;
+  const snackCount = menu.scored.filter(({ match }) => isSnack(match)).length;
+  const hasSnackMajority = snackCount > menu.scored.length / 2;
+  const candidates = meals.length > 0 && !hasSnackMajority ? meals : menu.scored;
   return byScore(candidates, concerns).find((dish) => isRecommendable(dish, concerns)) ?? null;
 }
 
