@@ -40,8 +40,8 @@ function areOneEdition(pages: TablePage[]): boolean {
 async function fetchPage({ part, shelf, getPage }: Walk, number: number): Promise<void> {
   const { foods, rowCount, totalCount } = await getPage(number);
   if (pageCountOf(totalCount) > LIMITS.tablePages) throw new SourceFailure('tooLarge');
-  if (number > pageCountOf(totalCount)) {
-    // The table may have shrunk. Asking for its first page again next time will tell.
+  if (number > 1 && totalCount === 0) {
+    // A "no data" reply has no row count, so the next attempt requests page 1 again to get one.
     await shelf.discard(shelf.pagesOf(part).filter((page) => page.number === 1));
     throw new SourceFailure('incomplete');
   }
