@@ -22,6 +22,7 @@ const UNDRAWN_LAND: { code: RegionCode; bounds: Bounds }[] = [
   { code: 'daegu', bounds: { south: 36, west: 128.4, north: 36.34, east: 128.91 } }, // Gunwi
   { code: 'incheon', bounds: { south: 37.6, west: 124.55, north: 38, east: 125.8 } }, // Baengnyeong to Yeonpyeong
   { code: 'incheon', bounds: { south: 37.22, west: 126.42, north: 37.3, east: 126.54 } }, // Yeongheung and Seonjae
+  { code: 'jeonbuk', bounds: { south: 36.09, west: 125.95, north: 36.15, east: 126.02 } }, // Eocheong
   { code: 'jeonnam', bounds: { south: 34, west: 125, north: 34.8, east: 125.6 } }, // Gageo to Hong
   { code: 'jeonnam', bounds: { south: 33.95, west: 127.2, north: 34.3, east: 127.45 } }, // Geomun
   { code: 'jeju', bounds: { south: 33.9, west: 126.25, north: 34.02, east: 126.4 } }, // Chuja

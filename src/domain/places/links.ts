@@ -13,10 +13,15 @@ export function phoneLink(phoneText: string): string | null {
   return number ? `tel:${number.replace(/[^\d+]/g, '')}` : null;
 }
 
+/** With the `u` flag this matches unpaired surrogates only, on which `encodeURIComponent` throws. */
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+
 /** The system's own link to its map app. */
 export function mapLink({ name, lat, lng }: Spot, platform: string): string {
   // A bracket would end a geo: label, and encodeURIComponent lets brackets through.
-  const label = encodeURIComponent(name).replaceAll('(', '%28').replaceAll(')', '%29');
+  const label = encodeURIComponent(name.replace(LONE_SURROGATES, ''))
+    .replaceAll('(', '%28')
+    .replaceAll(')', '%29');
   return platform === 'ios'
     ? `maps:?ll=${lat},${lng}&q=${label}`
     : `geo:${lat},${lng}?q=${lat},${lng}(${label})`;
