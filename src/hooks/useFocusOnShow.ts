@@ -2,7 +2,7 @@ import { useEffect, useRef, type RefObject } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
 
 /** A view that is still sliding in cannot take focus. */
-const SETTLE_MS = 350;
+export const FOCUS_DELAY_MS = 350;
 
 /** Moves keyboard and screen-reader focus to the view whenever `subject` becomes something new. */
 export function useFocusOnShow(subject: string | null): RefObject<View | null> {
@@ -13,7 +13,7 @@ export function useFocusOnShow(subject: string | null): RefObject<View | null> {
       if (!ref.current) return;
       ref.current.focus();
       AccessibilityInfo.sendAccessibilityEvent?.(ref.current, 'focus');
-    }, SETTLE_MS);
+    }, FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [subject]);
   return ref;

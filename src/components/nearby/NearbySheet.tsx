@@ -1,5 +1,6 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
@@ -42,15 +43,31 @@ export function NearbySheet({
   const close = (): void => onListChange(null);
   const closeButton = useFocusOnShow(list && 'open');
   useBackPress(list && close);
+
+  // `index` is only the initial position: changing it writes a shared value during render.
+  const snapIndex = list ? 1 : 0;
+  const [initialSnapIndex] = useState(snapIndex);
+  const sheetRef = useRef<BottomSheet>(null);
+  useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
+
   return (
     <Sheet
-      index={list ? 1 : 0}
+      ref={sheetRef}
+      index={initialSnapIndex}
       snapPoints={heights}
       enableDynamicSizing={false}
       animateOnMount={false}
+      // `onChange` fires when the animation ends, which would show an empty sheet until then.
+      onAnimate={(_fromIndex, toIndex) => toIndex > 0 && !list && onListChange('places')}
       onChange={(index) => onListChange(index > 0 ? (list ?? 'places') : null)}
     >
-      <View role="region" aria-label={t('map.nearby')} style={layout.fill}>
+      <View
+        role="region"
+        aria-label={t('map.nearby')}
+        collapsable={false}
+        onAccessibilityEscape={close}
+        style={layout.fill}
+      >
         <View onLayout={onHeaderLayout} style={styles.header}>
           {!useIsTextLarge() && <BandCounts nearby={nearby} />}
           <View style={layout.row}>

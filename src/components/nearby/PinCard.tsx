@@ -17,12 +17,15 @@ import type { Pin } from '@/domain/nearby/pins';
 import type { Nearby } from '@/hooks/map/useNearby';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackPress } from '@/hooks/useBackPress';
-import { useFocusOnShow } from '@/hooks/useFocusOnShow';
+import { FOCUS_DELAY_MS, useFocusOnShow } from '@/hooks/useFocusOnShow';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { formatDistance } from '@/i18n/format';
 import { space } from '@/theme/tokens';
 
 import { PlaceList } from './PlaceList';
+
+/** A focus change interrupts speech, so the announcement comes after it. */
+const ANNOUNCEMENT_DELAY_MS = FOCUS_DELAY_MS + 100;
 
 interface Props {
   pin: Pin;
@@ -56,12 +59,22 @@ export function PinCard({
     others.length > 0 ? t('map.placesHere', { total: places.length }) : t('map.selected');
   const distance = formatDistance(distanceM(viewpoint.from, lead.place));
   const closeButton = useFocusOnShow(lead.place.id);
-  useAnnouncement(spoken(title, lead.place.name, verdict(t, lead, viewpoint.concerns)));
+  useAnnouncement(
+    spoken(title, lead.place.name, verdict(t, lead, viewpoint.concerns)),
+    ANNOUNCEMENT_DELAY_MS,
+  );
   useBackPress(onClose);
 
   return (
     <Sheet snapPoints={heights} enableDynamicSizing={false} enablePanDownToClose onClose={onClose}>
-      <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={layout.fill}>
+      <View
+        role="dialog"
+        aria-label={title}
+        // A view that is flattened away receives no accessibility events.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={layout.fill}
+      >
         <View onLayout={onBarLayout} style={[layout.row, layout.gutter, styles.bar]}>
           <AppText role="heading" aria-level={2} variant="strong" style={layout.fill}>
             {title}

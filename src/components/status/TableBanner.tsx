@@ -28,6 +28,7 @@ export function TableBanner(): ReactElement | null {
     >
       {progress !== null && (
         <ProgressBar
+          accessible
           role="progressbar"
           aria-label={title}
           aria-valuemin={0}

@@ -30,8 +30,12 @@ export function Banner({
   children,
 }: Props): ReactElement {
   useAnnouncement([title, detail].join(' '));
+  const palette = usePalette();
+  // The neutral tint has too little contrast with the map's land colour.
+  const backgroundColor = tone === 'neutral' ? palette.card : palette[tone].tint;
+  const borderColor = tone === 'neutral' ? palette.border : backgroundColor;
   return (
-    <View role="status" style={[styles.banner, { backgroundColor: usePalette()[tone].tint }]}>
+    <View role="status" style={[styles.banner, { backgroundColor, borderColor }]}>
       <View style={layout.wrap}>
         <View style={styles.message}>
           <Icon icon={icon} ink={tone} size={18} />
@@ -59,6 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: corner.small,
+    borderWidth: 1,
     boxShadow: shadow.card,
   },
   message: {

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { layout } from './layout';
 import { ListCell } from './ListCell';
@@ -61,6 +61,7 @@ export function List<T extends object>({
       }
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       automaticallyAdjustKeyboardInsets
     />
   );

@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsTextLarge } from '@/theme/textScale';
 import { space } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
@@ -22,9 +23,14 @@ export function useBottomClearance(): number {
 export function Ground({ children }: { children: ReactNode }): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[layout.fill, { paddingTop: top, backgroundColor: usePalette().ground }]}>
+    <KeyboardAvoidingView
+      // An edge-to-edge Android window is not resized. iOS lists adjust their own insets.
+      enabled={Platform.OS === 'android'}
+      behavior="padding"
+      style={[layout.fill, { paddingTop: top, backgroundColor: usePalette().ground }]}
+    >
       {children}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -39,13 +45,15 @@ interface Props {
 export function Screen({ title, isTab, actions, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // With large text, a heading-sized word does not fit between the two header buttons.
+  const stackTitleVariant = useIsTextLarge() ? 'label' : 'heading';
   return (
     <Ground>
       <View style={styles.header}>
         {!isTab && (
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
         )}
-        <AppText role="heading" variant={isTab ? 'title' : 'heading'} style={layout.fill}>
+        <AppText role="heading" variant={isTab ? 'title' : stackTitleVariant} style={layout.fill}>
           {title}
         </AppText>
         {actions}

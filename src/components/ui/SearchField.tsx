@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { LIMITS } from '@/domain/limits';
+import { useIsTextLarge } from '@/theme/textScale';
 import { corner, MIN_TARGET, shadow, space, textStyles } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
@@ -39,7 +40,8 @@ export function SearchField({ label, query, onChange, onSubmit, isFloating }: Pr
         <TextInput
           role="searchbox"
           aria-label={label}
-          placeholder={label}
+          // A placeholder cannot wrap, so the full label would be clipped.
+          placeholder={useIsTextLarge() ? t('common.search') : label}
           placeholderTextColor={palette.secondary}
           value={query}
           onChangeText={onChange}

@@ -2,7 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, shadow, space } from '@/theme/tokens';
@@ -24,7 +24,7 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   );
 }
 
-export function Sheet(props: BottomSheetProps): ReactElement {
+export function Sheet(props: BottomSheetProps & { ref?: Ref<BottomSheet> }): ReactElement {
   return (
     <BottomSheet
       // As one accessible element, the wrapper would hide its contents from screen readers.

@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -28,6 +29,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   ref?: Ref<View>;
 }
 
+/** On Android, `impactAsync` runs the vibration motor and ignores the touch feedback setting. */
+function playTapFeedback(): Promise<void> {
+  return Platform.OS === 'android'
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+    : Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+}
+
 /** Every control is built on this, so none can lack a role, a label or room for a thumb. */
 export function Touchable({
   label,
@@ -45,14 +53,15 @@ export function Touchable({
   return (
     <AnimatedPressable
       {...rest}
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       style={[styles.target, style, pressed]}
       onPressIn={() => pressure.set(withSpring(1, SPRING))}
       onPressOut={() => pressure.set(withSpring(0, SPRING))}
       onPress={() => {
         // A phone without a vibrator rejects this.
-        Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(() => {});
+        playTapFeedback().catch(() => {});
         onPress();
       }}
     />
