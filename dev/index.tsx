@@ -8,6 +8,7 @@ import { createSources } from '@/services/providers/createSources';
 
 import { PhoneFrame } from './PhoneFrame';
 import { DEV_SERVICE_KEY } from './portal/key';
+import { preventClippedScroll } from './preventClippedScroll';
 import { scopedStorage } from './scopedStorage';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- each map fails to load on the other's platform */
@@ -16,6 +17,8 @@ const MapView: MapComponent =
     ? require('./map/BrowserMap').BrowserMap
     : require('@/components/map/GoogleMap').GoogleMap;
 /* eslint-enable @typescript-eslint/no-require-imports */
+
+if (Platform.OS === 'web') preventClippedScroll();
 
 const sources = createSources({
   serviceKey: DEV_SERVICE_KEY,

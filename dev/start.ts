@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { resolve } from 'node:path';
@@ -11,7 +11,7 @@ const DEFAULT_PORT = '8081';
 const MAX_PORT = 65_535;
 const PORTAL_PORT_OFFSET = 1000;
 const STOP_GRACE_MS = 5000;
-const LAUNCHER_CHECK_MS = 500;
+const PARENT_POLL_INTERVAL_MS = 500;
 
 const EXPO_SETTINGS = {
   BROWSER: 'none',
@@ -52,17 +52,11 @@ function openPortal(folder: string, appPort: number): Promise<Portal> {
 function onStop(stop: () => void): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
 
-  // npm hands a SIGTERM to the shell above tsx, and Debian's shell dies without passing it on.
-  execFile('ps', ['-o', 'ppid=', '-p', String(process.ppid)], (error, launcher) => {
-    if (error) return;
-    setInterval(() => {
-      try {
-        process.kill(Number(launcher), 0);
-      } catch {
-        stop();
-      }
-    }, LAUNCHER_CHECK_MS).unref();
-  });
+  // npm forwards SIGTERM to its `sh -c` child only, and dash exits without propagating it.
+  const initialParentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== initialParentPid) stop();
+  }, PARENT_POLL_INTERVAL_MS).unref();
 }
 
 /** Resolves with an exit code once Expo has gone. */
