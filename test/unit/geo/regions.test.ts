@@ -68,6 +68,7 @@ describe('regionsTouching', () => {
     ['Marado', 'jeju', 33.117, 126.267],
     ['Udo', 'jeju', 33.505, 126.955],
     ['Seonyudo', 'jeonbuk', 35.812, 126.413],
+    ['Eocheongdo', 'jeonbuk', 36.119, 125.981],
     ['Jebudo', 'gyeonggi', 37.169, 126.623],
     ['Gunwi', 'daegu', 36.2428, 128.5728],
   ])('at %s includes %s', (_name, expected, lat, lng) => {

@@ -54,6 +54,11 @@ describe('mapLink', () => {
     );
     expect(decodeURIComponent(label)).toBe(name);
   });
+
+  test('drops a lone surrogate and keeps a surrogate pair', () => {
+    const { searchParams } = new URL(mapLink({ ...PLACE, name: '🍚밥\ud83d' }, 'ios'));
+    expect(searchParams.get('q')).toBe('🍚밥');
+  });
 });
 
 describe('shareText', () => {

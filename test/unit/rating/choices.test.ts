@@ -46,6 +46,10 @@ describe('bestDishOf', () => {
     expect(bestDishOf(createMenu([rice, tea, stew]), GENERAL)).toBe(stew);
   });
 
+  test('prefers the meal on a menu of one meal and one drink', () => {
+    expect(bestDishOf(createMenu([tea, stew]), GENERAL)).toBe(stew);
+  });
+
   test('returns a drink on a menu that is mostly snacks', () => {
     const cake = createDish('cake', 70, { course: 'sweet' });
     expect(bestDishOf(createMenu([stew, cake, tea]), GENERAL)).toBe(tea);
