@@ -1,8 +1,8 @@
 import { LIMITS } from '@/domain/limits';
 import { dishKey, plainText } from '@/domain/matching/normalise';
 import { withoutPortions } from '@/domain/matching/portionWords';
+import { memoize } from '@/domain/memoize';
 
-import { memoise } from './memoise';
 import { phrase } from './phrase';
 import { readWords } from './readWords';
 import { capitalise } from './romanise';
@@ -18,7 +18,7 @@ const ANIMAL =
 const animalsIn = (english: string): string[] =>
   (english.toLowerCase().match(ANIMAL) ?? []).map((animal) => (animal === 'ox' ? 'beef' : animal));
 
-const statedAnimals = memoise((name) =>
+const statedAnimals = memoize((name: string) =>
   readWords(plainText(name).replace(SMALL, ' ')).flatMap(({ english }) =>
     animalsIn(english.replace(/[[{].*?[\]}]/, '')),
   ),
@@ -31,7 +31,7 @@ function swapsMeat(english: string, korean: string): boolean {
   return named.length > 0 && stated.some((animal) => !named.includes(animal));
 }
 
-const translate = memoise((name) => {
+const translate = memoize((name: string) => {
   if (name.length > LIMITS.nameLength) return null;
   const parts = withoutPortions(name)
     .replace(ASIDE, ' ')

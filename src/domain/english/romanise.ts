@@ -7,12 +7,11 @@ import {
 } from 'es-hangul';
 
 import { plainText } from '@/domain/matching/normalise';
-
-import { memoise } from './memoise';
+import { memoize } from '@/domain/memoize';
 
 const HANGUL = /[가-힣ㄱ-ㅣ]/;
 
-const partsOf = memoise((syllable) => {
+const partsOf = memoize((syllable: string) => {
   const { choseong, jungseong, jongseong } = disassembleCompleteCharacter(syllable)!;
   return {
     opening: combineCharacter(choseong, 'ㅏ'),
@@ -22,7 +21,7 @@ const partsOf = memoise((syllable) => {
 });
 
 /** The consonants on each side of a join, given as two syllables around the vowel ㅏ or ㅣ. */
-const soundsAt = memoise((pair) => {
+const soundsAt = memoize((pair: string) => {
   const spoken = standardizePronunciation(pair, { hardConversion: false });
   const end = romanize(spoken.charAt(0)).slice(1);
   return {

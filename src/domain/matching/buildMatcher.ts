@@ -1,9 +1,9 @@
 import type { FoodNutrition } from '@/domain/food';
 import { LIMITS } from '@/domain/limits';
+import { memoize } from '@/domain/memoize';
 import type { Category } from '@/domain/places/types';
 
 import { buildChainMenu } from './chainMenu';
-import { memoise } from './collections';
 import { createDishBook } from './dishBook';
 import { createChainFinder } from './findChain';
 import { createHintFinder } from './findHint';
@@ -14,8 +14,8 @@ import type { Matcher, Pause } from './types';
 type Question<Answer> = (name: string, category: Category) => Answer | null;
 
 /** Answers each name once, and one that is past the limit not at all. */
-function remembered<Answer>(ask: Question<Answer>): Question<Answer> {
-  const askIn = memoise((category: Category) => memoise((name: string) => ask(name, category)));
+function remembered<Answer extends object | string>(ask: Question<Answer>): Question<Answer> {
+  const askIn = memoize((category: Category) => memoize((name: string) => ask(name, category)));
   return (name, category) => (name.length > LIMITS.nameLength ? null : askIn(category)(name));
 }
 
@@ -28,7 +28,7 @@ export async function buildMatcher(
   return {
     matchDish: remembered((name, category) => matchMenuName(book, name, category)),
     findChain: remembered(createChainFinder(index.rowsByBrand)),
-    chainMenu: memoise((brand) => buildChainMenu(index.rowsByBrand.get(brand) ?? [])),
+    chainMenu: memoize((brand: string) => buildChainMenu(index.rowsByBrand.get(brand) ?? [])),
     findHint: remembered(createHintFinder(book, index.dishNames())),
   };
 }

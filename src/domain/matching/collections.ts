@@ -25,15 +25,3 @@ export function lowestBy<Item>(items: readonly Item[], measure: (item: Item) => 
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
 }
-
-export function memoise<Key, Answer>(answer: (key: Key) => Answer): (key: Key) => Answer {
-  const answers = new Map<Key, Answer>();
-  return (key) => {
-    let known = answers.get(key);
-    if (known === undefined) {
-      known = answer(key);
-      answers.set(key, known);
-    }
-    return known;
-  };
-}

@@ -1,7 +1,7 @@
 import type { FoodNutrition } from '@/domain/food';
+import { memoize } from '@/domain/memoize';
 
 import { chooseRow } from './chooseRow';
-import { memoise } from './collections';
 import type { FoodIndex } from './foodIndex';
 import { SALTED_AT_TABLE } from './knowledge/dishKinds';
 import { LEAST_SODIUM } from './knowledge/rows';
@@ -89,7 +89,7 @@ export function createDishBook(index: FoodIndex): DishBook {
     return other === undefined ? null : asSimilar(lookUp(other));
   }
 
-  const resolve = memoise(
+  const resolve = memoize(
     (name: string) =>
       matchAnyName(name, dishRows) ??
       // The one product that is called just 샐러드 cannot speak for its whole family.

@@ -1,7 +1,7 @@
 import type { FoodNutrition } from '@/domain/food';
+import { memoize } from '@/domain/memoize';
 import type { Category } from '@/domain/places/types';
 
-import { memoise } from './collections';
 import {
   BRAND_NAMES,
   COMPANY_WORDS,
@@ -34,7 +34,7 @@ export function createChainFinder(
 ): Matcher['findChain'] {
   const brands = brandsBySign([...rowsByBrand.keys()]);
   const findSigns = createWordFinder(new Set([...brands.keys(), ...listOf(NOT_BRANDS)]));
-  const sellsMeals = memoise((brand: string) => {
+  const sellsMeals = memoize((brand: string) => {
     const rows = rowsByBrand.get(brand) ?? [];
     return rows.filter((row) => serve(row)?.course === 'meal').length > rows.length / 2;
   });

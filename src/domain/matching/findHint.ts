@@ -1,6 +1,6 @@
+import { memoize } from '@/domain/memoize';
 import type { Category } from '@/domain/places/types';
 
-import { memoise } from './collections';
 import { ADDED_NAMES, asSimilar, type DishBook } from './dishBook';
 import { NOT_HINTS, SIGN_DISHES, SIGN_WORDS } from './knowledge/shops';
 import { FALSE_FRIENDS, PLAIN_ONLY } from './knowledge/similarDishes';
@@ -28,7 +28,7 @@ export function createHintFinder(book: DishBook, tableNames: string[]): Matcher[
   const signBook: DishBook = (name) => (names.has(name) ? book(name) : null);
   const findDishWords = createWordFinder(names);
   // A sign that says 냉면 does not suggest 물냉면, though that is the row which is scored.
-  const calledBy = memoise((word: string) => {
+  const calledBy = memoize((word: string) => {
     const match = book(word);
     return match && { ...match, dishName: word };
   });

@@ -1,6 +1,7 @@
 import type { FoodNutrition } from '@/domain/food';
+import { memoize } from '@/domain/memoize';
 
-import { addTo, memoise } from './collections';
+import { addTo } from './collections';
 import { UNSERVED_ROWS } from './knowledge/rows';
 import { dishKey } from './normalise';
 import { readProductName } from './productName';
@@ -41,8 +42,8 @@ async function inSlices<Item>(
 
 /** Chains fill most of the table, so a family's products are only named once it is asked for. */
 function indexProducts(rowsByFamily: RowGroups): (name: string) => FoodNutrition[] {
-  const keyOf = memoise(dishKey);
-  const productsOf = memoise((family: string) => {
+  const keyOf = memoize(dishKey);
+  const productsOf = memoize((family: string) => {
     const products: RowGroups = new Map();
     for (const food of rowsByFamily.get(family) ?? []) {
       addTo(products, keyOf(readProductName(food.foodName).product), food);

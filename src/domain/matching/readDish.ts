@@ -1,6 +1,6 @@
+import { memoize } from '@/domain/memoize';
 import type { Category } from '@/domain/places/types';
 
-import { memoise } from './collections';
 import { ADDED_NAMES, asSimilar, everydayName, standInFor, type DishBook } from './dishBook';
 import { CAFE_HEAD_WORDS } from './knowledge/cafeHeadWords';
 import { HEAD_WORDS, NO_DISH } from './knowledge/headWords';
@@ -29,7 +29,7 @@ const IN_RESTAURANTS = keysByWord(SIMILAR_IN_RESTAURANTS);
 /** One syllable is too little to go on: the 무 of 무농약 is no radish. */
 const INGREDIENT_LENGTH = { shortest: 2, longest: 5 };
 
-const cuesOf = memoise((table: WordTable) =>
+const cuesOf = memoize((table: WordTable) =>
   Object.entries(table).map(([dish, words]) => ({ dish, words: anyOf(words) })),
 );
 

@@ -1,4 +1,5 @@
-import { memoise } from './collections';
+import { memoize } from '@/domain/memoize';
+
 import { FAMILY_ENDINGS } from './knowledge/productFamilies';
 import { ROW_NAMES } from './knowledge/rows';
 import { dishKey } from './normalise';
@@ -17,7 +18,7 @@ export function familyOf(foodName: string): string {
 }
 
 /** 닭볶음(닭갈비) and 리소토/리조또 each hold two names. The bracketed one is the commoner. */
-export const familyNames = memoise((family: string): string[] => {
+export const familyNames = memoize((family: string): string[] => {
   const special = SPECIAL_NAMES.get(family);
   if (special) return listOf(special);
   if (!family.includes('(') && !family.includes('/')) return [dishKey(family)];

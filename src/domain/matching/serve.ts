@@ -1,7 +1,7 @@
 import type { FoodNutrition } from '@/domain/food';
+import { memoize } from '@/domain/memoize';
 
 import { isBelievable } from './believable';
-import { memoise } from './collections';
 import { KINDS_BY_ENDING, KINDS_BY_GROUP, type DishKind } from './knowledge/dishKinds';
 import { MAIN_INGREDIENTS } from './knowledge/ingredients';
 import { dishKey } from './normalise';
@@ -24,8 +24,8 @@ const BY_ENDING = new Map(
   ),
 );
 
-const kindOfGroup = memoise((group: string) => BY_GROUP.get(dishKey(group)) ?? null);
-const kindOfName = memoise((foodName: string) => {
+const kindOfGroup = memoize((group: string) => BY_GROUP.get(dishKey(group)) ?? null);
+const kindOfName = memoize((foodName: string) => {
   const ending = rowNames(foodName)
     .flatMap(endingsOf)
     .find((each) => BY_ENDING.has(each));

@@ -1,8 +1,8 @@
-import { memoise } from '@/domain/english/memoise';
 import { isDish, phrase } from '@/domain/english/phrase';
 import { readWords } from '@/domain/english/readWords';
 import { romaniseSyllables } from '@/domain/english/romanise';
 import { plainText } from '@/domain/matching/normalise';
+import { memoize } from '@/domain/memoize';
 
 const RUN = /[가-힣]+|[a-z]+|\d+/g;
 
@@ -19,10 +19,10 @@ const KINDS_OF_SIGHT = Object.entries({
   village: /마을/,
 });
 
-const alone = memoise((syllable) => romaniseSyllables(syllable).join(''));
+const alone = memoize((syllable: string) => romaniseSyllables(syllable).join(''));
 
 /** A name as spoken, then syllable by syllable: 물냉면 is mullaengmyeon, yet holds naengmyeon. */
-export const soundKey = memoise((name) => {
+export const soundKey = memoize((name: string) => {
   const spoken = [''];
   const spelled = [' '];
   for (const run of plainText(name).toLowerCase().match(RUN) ?? []) {
@@ -34,7 +34,7 @@ export const soundKey = memoise((name) => {
 });
 
 /** English for the dishes and the kind of sight that a sign names. */
-export const signKey = memoise((name) => {
+export const signKey = memoize((name: string) => {
   const plain = plainText(name);
   const dishes = readWords(plain).flatMap((word, at, words) =>
     isDish(word) ? [phrase(words.slice(0, at + 1)) ?? phrase([word])] : [],
