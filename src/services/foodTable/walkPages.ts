@@ -74,6 +74,7 @@ export async function walkPages(walk: Walk): Promise<FoodNutrition[]> {
     const fetches = next.map((number) => fetchPage(walk, number));
     // A page that arrives beside a failed one has been paid for, so it is waited for and kept.
     await Promise.allSettled(fetches);
-    await Promise.all(fetches);
+    // A failure is ignored if `totalCount` has changed, because the next iteration restarts.
+    if (areOneEdition(walk.shelf.pagesOf(walk.part))) await Promise.all(fetches);
   }
 }

@@ -39,6 +39,15 @@ describe.each(LIST_FAULTS)('with the fault %s', (mode, failure) => {
     expect(state.matcher.matchDish('김치찌개', 'restaurant').food).toMatchObject(NUTRIENTS);
     expect(await readCachedTable()).toEqual(cachedTable);
   });
+
+  test('the first retry after the fault ends completes the table', async () => {
+    await runWithFault({ mode }, syncTable);
+    expect(await syncTable()).toMatchObject({
+      failure: null,
+      isComplete: true,
+      foodCount: ROW_COUNT,
+    });
+  });
 });
 
 test('with the fault oneBadRow, a download skips only that row', async () => {
