@@ -66,8 +66,10 @@ export function useMenuLoad(places: readonly Place[], isReady: boolean): MenuLoa
   });
 
   const dueCount = ids.filter(menus.isDue).length;
+  const load = loadStateOf(isReady && dueCount > 0 ? [query] : []);
+  const areAllCached = ids.every((id) => menus.getState().has(id));
   return {
-    load: loadStateOf(isReady && dueCount > 0 ? [query] : []),
+    load: areAllCached ? { ...load, missing: 'none' } : load,
     dueCount,
     loadMore: () => {
       idsWantingMore.current = ids;
