@@ -94,7 +94,7 @@ export const KINDS_BY_GROUP: Readonly<Record<string, DishKind>> = {
 export const SALTED_AT_TABLE: Words = `
   설렁탕 곰탕 사골국 도가니탕 삼계탕 백숙 순대국 돼지국밥 돼지머리국밥 콩국수
   소고기수육 머리고기 오겹살 갈매기살 차돌박이 막창구이 대창구이 곤드레밥 돌솥밥 보리밥
-  고기만두 안심스테이크 장어구이 장어소금구이 샤브샤브 팥죽`;
+  고기만두 안심스테이크 등심스테이크 장어구이 장어소금구이 샤브샤브 팥죽`;
 
 /** The score knows nothing of alcohol, so it would flatter these. */
 export const ALCOHOL: Words = `
