@@ -1,3 +1,5 @@
+import './coveredScreens.css';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
