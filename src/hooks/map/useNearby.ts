@@ -12,10 +12,10 @@ import type { Viewpoint } from '@/domain/nearby/placeLists';
 import type { RatedPlace } from '@/domain/rating/ratePlace';
 import { useArea, type Area } from '@/hooks/area/useArea';
 import { useConcerns } from '@/hooks/useConcerns';
-import { useRater } from '@/hooks/useFoodTable';
 import { useSearch, type SearchState } from '@/hooks/useSearch';
 import { useSearchPreparation } from '@/hooks/useSearchPreparation';
 import { useIsStarred } from '@/hooks/useStars';
+import { useWarmedRater } from '@/hooks/useWarmedRater';
 
 import { useMapCamera, type MapCamera } from './useMapCamera';
 
@@ -39,15 +39,16 @@ export function useNearby(mapAspect: number): Nearby {
   const area = useArea(map.searched);
   const [filter, setFilter] = useState(NO_FILTER);
   const { query, setQuery, search } = useSearch();
-  const rate = useRater();
   const isStarred = useIsStarred();
   const concerns = useConcerns();
 
   const { view } = map;
-  const inView = useMemo(
-    () => area.places.filter((place) => contains(view, place)).map(rate),
-    [area.places, view, rate],
+  const placesInView = useMemo(
+    () => area.places.filter((place) => contains(view, place)),
+    [area.places, view],
   );
+  const rate = useWarmedRater(placesInView);
+  const inView = useMemo(() => placesInView.map(rate), [placesInView, rate]);
   useSearchPreparation(inView, searchedNames);
   const found = useMemo(() => searchPlaces(inView, search), [inView, search]);
   const shown = useMemo(() => filterPlaces(found, filter, isStarred), [found, filter, isStarred]);
