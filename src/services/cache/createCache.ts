@@ -1,6 +1,7 @@
 import { milliseconds } from 'date-fns/milliseconds';
 import pLimit from 'p-limit';
 
+import { createPause } from '@/services/pause';
 import type { DeviceStorage } from '@/services/storage';
 
 import { createExpiry } from './expiry';
@@ -54,8 +55,13 @@ export function createCache(storage: DeviceStorage): Cache {
       }
     },
     write: ({ key, codec, isPinned = false }, { value, fetchedAt }) =>
-      withLedger((ledger) => {
-        const text = JSON.stringify(codec.encode(value));
+      withLedger(async (ledger) => {
+        // Encoding and serializing the dish table each take longer than a frame.
+        const pause = createPause();
+        const encoded = codec.encode(value);
+        await pause();
+        const text = JSON.stringify(encoded);
+        await pause();
         return writeEntry(storage, ledger, { key, text, fetchedAt, isPinned });
       }, false),
     isStale: expiry.isStale,

@@ -1,3 +1,4 @@
+import { createPause } from '@/services/pause';
 import type { DeviceStorage } from '@/services/storage';
 
 import { headRowOf, layOut, sizeOfEntry, type Head } from './layout';
@@ -24,6 +25,7 @@ export async function writeEntry(
   ledger: Ledger,
   { key, text, ...facts }: NewEntry,
 ): Promise<boolean> {
+  const pause = createPause();
   const usedAt = Date.now();
   const generation = Math.max(usedAt, (ledger.heads.get(key)?.generation ?? 0) + 1);
   const { head, pieces } = layOut([key, text], { ...facts, generation, usedAt });
@@ -40,7 +42,10 @@ export async function writeEntry(
   for (let attempt = 0; ; attempt += 1) {
     await sweep(storage, ledger);
     try {
-      for (const row of [...pieces, headRowOf(key, head)]) await storage.setItem(...row);
+      for (const row of [...pieces, headRowOf(key, head)]) {
+        await pause();
+        await storage.setItem(...row);
+      }
       break;
     } catch {
       const bytesBefore = ledger.bytes;
