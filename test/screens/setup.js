@@ -19,3 +19,20 @@ jest.mock(
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+// The sheet's scroll view needs worklets and a native tag, so its lists use a plain ScrollView.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  useBottomSheetScrollableCreator: () => undefined,
+}));
+
+jest.mock('expo-location');
+jest.mock('expo-splash-screen');
+jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+
+// The preset's useColorScheme is a constant. The real hook follows `appearanceChanged` events.
+jest.unmock('react-native/Libraries/Utilities/useColorScheme');
+jest.mock('react-native/Libraries/Utilities/NativeAppearance', () => ({
+  __esModule: true,
+  default: { getColorScheme: () => 'light', addListener() {}, removeListeners() {} },
+}));
