@@ -2,6 +2,29 @@ import { defineConfig } from '@playwright/test';
 
 import { chromiumLaunchOptions } from './dev/chromium';
 
+const DISABLED_FEATURES = [
+  // Preloading the address bar's popups costs about 2 s of CPU time per browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  // Chromium reads only the last --disable-features flag, so Playwright's defaults are repeated.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
+const { executablePath, args = [] } = chromiumLaunchOptions();
+
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/globalSetup.ts',
@@ -13,7 +36,10 @@ export default defineConfig({
   timeout: 300_000,
   expect: { timeout: 30_000 },
   use: {
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions: {
+      executablePath,
+      args: [...args, `--disable-features=${DISABLED_FEATURES.join(',')}`],
+    },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -16,8 +16,7 @@ export async function visitEveryScreen(app: App, check: (screenName: string) => 
   await app.getButton('Continue').click();
   await app.waitForMapLoad();
   await checkScreen('Map', app.getPin('뚝배기집'));
-  // With large text, the banner covers the pin until the map is panned.
-  await app.getPin('뚝배기집').press('Enter');
+  await app.getPin('뚝배기집').click();
   await checkScreen('Pin card', app.getRow('뚝배기집'));
   await app.openRow('뚝배기집');
   await app.getButton('Star this place').click();

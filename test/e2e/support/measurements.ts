@@ -1,3 +1,4 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 /** Returns the fraction of the viewport's pixels whose luma is below 90 of 255. */
@@ -28,17 +29,28 @@ const CONTROL_ROLES = [
   'link',
 ] as const;
 
-/** Returns the label and size of each control that is narrower or shorter than `minSize`. */
+/**
+ * Returns the controls that are narrower or shorter than `minSize`. As in WCAG 2.5.5, a control is
+ * exempt if the screen has an equivalent one of full size, as Travel's list has for its map labels.
+ */
 export async function findSmallTargets(page: Page, minSize: number) {
   const controls = CONTROL_ROLES.map((role) => page.getByRole(role)).reduce((a, b) => a.or(b));
   const targets = await controls.evaluateAll((elements: HTMLElement[]) =>
-    elements.map(({ ariaLabel, offsetWidth, offsetHeight }) => ({
-      label: ariaLabel,
-      width: offsetWidth,
-      height: offsetHeight,
+    elements.map((element) => ({
+      label: element.ariaLabel,
+      size: Math.min(element.offsetWidth, element.offsetHeight),
     })),
   );
-  return targets
-    .filter(({ width, height }) => Math.min(width, height) < minSize)
-    .map(({ label, width, height }) => `${label}: ${width}x${height}`);
+  const fullSizeLabels = targets.filter(({ size }) => size >= minSize).map(({ label }) => label);
+  return targets.filter(({ label }) => !fullSizeLabels.includes(label));
+}
+
+/** Runs every default axe rule, and describes each serious or critical violation. */
+export async function findSevereAxeViolations(page: Page) {
+  // Legacy mode avoids opening a second page. It skips only cross-origin frames, and there are none.
+  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();
+  const { violations } = await axe.analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }

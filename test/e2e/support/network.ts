@@ -2,6 +2,8 @@ import { join } from 'node:path';
 
 import { expect, type Page, type Request } from '@playwright/test';
 
+const IDLE_TIMEOUT_MS = 30_000;
+
 /** Matches the files that a phone has in the installed app and never downloads. */
 function isBundledFile({ pathname, search }: URL) {
   return search === '' && /^\/($|_expo\/|assets\/|favicon\.ico$)/.test(pathname);
@@ -35,10 +37,10 @@ export class Network {
       // Request events arrive in order, so this fetch flushes those of all earlier requests.
       await this.page.evaluate(async () => {
         await new Promise((resolve) => requestIdleCallback(resolve));
-        await fetch('/favicon.ico');
+        await fetch('/');
       });
       expect(this.requests.length, 'request count').toBe(requestCount);
-    }).toPass({ intervals: [50] });
+    }).toPass({ intervals: [50], timeout: IDLE_TIMEOUT_MS });
   }
 
   /** Returns the method, URL, headers and body of each request caused by `action`, sorted. */
