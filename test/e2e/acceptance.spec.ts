@@ -149,7 +149,7 @@ test('Acceptance check 8: criteria stay on the device', async ({ app, network })
   );
 });
 
-test('Acceptance check 9: festival dates', async ({ app, portal }) => {
+test('Acceptance check 9: festival dates', async ({ app, page, portal }) => {
   const ended = festivalRow({
     name: '봄꽃축제',
     ...getPosition(0, 0),
@@ -157,6 +157,15 @@ test('Acceptance check 9: festival dates', async ({ app, portal }) => {
     end: '2026-05-08',
   });
   portal.setData(extendDefaultData({ tour: [ended] }));
+  // Widens the query, or the portal would omit the ended festival before the app could filter it.
+  await page.route(/searchFestival2/, (route) =>
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/eventStartDate=\d+/, 'eventStartDate=20260101'),
+    }),
+  );
   await app.launchAndAcceptNotice();
   await app.openRegion('Seoul');
   await app.openTab('Festivals');

@@ -1,4 +1,4 @@
-import { DEFAULT_DATA, EXPIRED_CACHE_TIME } from './support/data';
+import { DEFAULT_DATA } from './support/data';
 import { expect, test } from './support/fixtures';
 import { swipeLeft } from './support/gestures';
 
@@ -33,7 +33,6 @@ test('opens a starred place offline after the cache is cleared', async ({ app, n
 
 test('marks a star "No longer listed" only after a successful load omits it', async ({
   app,
-  page,
   portal,
   network,
 }) => {
@@ -41,8 +40,9 @@ test('marks a star "No longer listed" only after a successful load omits it', as
     ...DEFAULT_DATA,
     tour: DEFAULT_DATA.tour.filter(({ title }) => title !== '뚝배기집'),
   });
-  portal.setBehaviour([{ mode: 'http500' }]);
-  await page.clock.setSystemTime(EXPIRED_CACHE_TIME);
+  portal.setBehaviour([{ mode: 'http500', service: 'tour' }]);
+  await app.openSettings();
+  await app.clearSavedData();
   await app.launch();
   await expect(app.getButton('Retry')).toBeVisible();
   await network.waitForIdle();
@@ -74,6 +74,8 @@ test('reports a corrupt star and does not overwrite it', async ({ app, page }) =
   await app.openTab('Starred');
 
   await expect(app.getBanner('Some of your stars are damaged')).toBeVisible();
+  // Fires any timer that would write later.
+  await page.clock.fastForward('10:00');
   const storedValue = await page.evaluate((key) => localStorage.getItem(key), corruptEntry.key);
   expect(storedValue).toBe(corruptEntry.value);
 });
