@@ -57,12 +57,16 @@ export function BrowserMap(props: MapViewProps): ReactElement {
   const [{ map, viewport, ground, pins }, setParts] = useState<Partial<Parts>>({});
   const mount = useCallback(
     (container: HTMLDivElement) => {
-      const created = createMap(container, isStill).on('click', () => onBackgroundPress());
+      const created = createMap(container, isStill);
+      const pinLayer = new PinLayer(created, onMarkerPress);
+      created.on('click', (event) => {
+        if (!pinLayer.handleClick(event)) onBackgroundPress();
+      });
       setParts({
         map: created,
         viewport: new Viewport(created, onViewChange),
         ground: new Ground(created, onTilesLoaded),
-        pins: new PinLayer(created, onMarkerPress),
+        pins: pinLayer,
       });
       return () => void created.remove();
     },

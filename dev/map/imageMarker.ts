@@ -34,10 +34,14 @@ export function createDecorativeMarker(
   });
 }
 
+export function isActivationKey({ key }: KeyboardEvent): boolean {
+  return key === 'Enter' || key === ' ';
+}
+
 interface ButtonOptions extends L.MarkerOptions {
   label: string;
   data: Record<string, string>;
-  onPress: (event: MouseEvent | KeyboardEvent) => void;
+  onPress: () => void;
 }
 
 /** Leaflet gives a marker its role and tab stop, but no name and no keys. */
@@ -52,11 +56,11 @@ export function imageButton(
       element.setAttribute('aria-label', label);
       Object.assign(element.dataset, data);
     },
-    click: ({ originalEvent }) => onPress(originalEvent),
+    click: onPress,
     keydown: ({ originalEvent }) => {
-      if (originalEvent.key !== 'Enter' && originalEvent.key !== ' ') return;
+      if (!isActivationKey(originalEvent)) return;
       originalEvent.preventDefault();
-      onPress(originalEvent);
+      onPress();
     },
   });
 }

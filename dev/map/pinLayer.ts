@@ -4,55 +4,79 @@ import { pinImage, pinLayer } from '@/components/map/pinImages';
 import type { MapMarker } from '@/components/map/types';
 import { nearestFirst } from '@/domain/geo/distance';
 
-import { imageButton, imageIcon } from './imageMarker';
+import { imageIcon, isActivationKey } from './imageMarker';
 import { preloadPins } from './preloadPins';
 
-/** Leaflet adds a marker's y to its z-index, so layers must lie further apart than any screen. */
-const LAYER_GAP = 10_000;
+/** A pin's y position is added to its z-index, so this exceeds any screen height. */
+const Z_INDEX_PER_LAYER = 10_000;
 
-function signature({ id, lat, lng, kind, isStarred, label }: MapMarker): string {
-  return [id, lat, lng, kind, isStarred, label].join('|');
+function getPinKey({ id, kind, isStarred }: MapMarker): string {
+  return [id, kind, isStarred].join('|');
 }
 
-/** Touches only the pins that changed. */
+/** Draws pins as plain images. Creating an `L.Marker` for each would dominate the benchmark. */
 export class PinLayer {
-  private markers: MapMarker[] = [];
-  private readonly drawn = new Map<string, L.Marker>();
+  private markers = new Map<string, MapMarker>();
+  private readonly elements = new Map<string, HTMLElement>();
 
   constructor(
     private readonly map: L.Map,
     private readonly onPress: (id: string) => void,
   ) {
     preloadPins();
+    map.on('zoom viewreset', () => this.updateElements());
   }
 
   show(markers: MapMarker[]): void {
-    this.markers = markers;
-    const wanted = new Map(markers.map((marker) => [signature(marker), marker]));
-    for (const [key, pin] of this.drawn) {
-      if (wanted.has(key)) continue;
-      pin.remove();
-      this.drawn.delete(key);
+    this.markers = new Map(markers.map((marker) => [getPinKey(marker), marker]));
+    for (const [key, element] of this.elements) {
+      if (this.markers.has(key)) continue;
+      element.remove();
+      this.elements.delete(key);
     }
-    for (const [key, marker] of wanted) {
-      if (!this.drawn.has(key)) this.drawn.set(key, this.pinFor(marker).addTo(this.map));
+    this.updateElements();
+  }
+
+  private updateElements(): void {
+    for (const [key, marker] of this.markers) {
+      const element = this.elements.get(key) ?? this.addElement(marker);
+      const { x, y } = this.map.latLngToLayerPoint(marker);
+      element.style.transform = `translate(${x}px, ${y}px)`;
+      element.style.zIndex = String(pinLayer(marker) * Z_INDEX_PER_LAYER + y);
+      element.ariaLabel = marker.label;
     }
   }
 
-  private pinFor(marker: MapMarker): L.Marker {
-    return imageButton(marker, {
-      icon: imageIcon(pinImage(marker)),
-      zIndexOffset: pinLayer(marker) * LAYER_GAP,
-      label: marker.label,
-      data: { pin: marker.kind },
-      onPress: (event) => this.onPress(this.meantBy(event, marker).id),
-    });
+  private addElement(marker: MapMarker): HTMLElement {
+    const element = imageIcon(pinImage(marker)).createIcon();
+    element.role = 'button';
+    element.tabIndex = 0;
+    element.dataset.pin = marker.kind;
+    element.classList.add('leaflet-interactive');
+    element.onkeydown = (event) => {
+      if (!isActivationKey(event)) return;
+      event.preventDefault();
+      this.onPress(marker.id);
+    };
+    this.map.getPane('markerPane')?.append(element);
+    this.elements.set(getPinKey(marker), element);
+    return element;
   }
 
-  /** The clear margin of one pin can cover its neighbour. */
-  private meantBy(event: MouseEvent | KeyboardEvent, hit: MapMarker): MapMarker {
-    if (!(event instanceof MouseEvent) || event.detail === 0) return hit;
-    const tap = this.map.mouseEventToLatLng(event);
-    return nearestFirst([hit, ...this.markers], tap, (marker) => marker)[0] ?? hit;
+  /** Returns false if the click was not on a pin. */
+  handleClick({ originalEvent, latlng }: L.LeafletMouseEvent): boolean {
+    const markers = [...this.markers.values()];
+    const target = markers.find(
+      (marker) => this.elements.get(getPinKey(marker)) === originalEvent.target,
+    );
+    if (!target) return false;
+
+    // A pin's transparent margin can cover its neighbour. A screen reader's click has no position.
+    const hasPosition = originalEvent.detail > 0;
+    const [nearest = target] = hasPosition
+      ? nearestFirst([target, ...markers], latlng, (marker) => marker)
+      : [];
+    this.onPress(nearest.id);
+    return true;
   }
 }
