@@ -1,11 +1,15 @@
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppNavigation } from '@/navigation/routes';
 
-export function SettingsButton({ isFloating }: { isFloating?: boolean }): ReactElement {
+export const SettingsButton = memo(function SettingsButton({
+  isFloating,
+}: {
+  isFloating?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -16,4 +20,4 @@ export function SettingsButton({ isFloating }: { isFloating?: boolean }): ReactE
       onPress={() => navigation.navigate('Settings')}
     />
   );
-}
+});

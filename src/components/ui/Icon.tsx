@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/theme/palette';
@@ -15,14 +15,19 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, ink = 'text', size = 20, isFilled }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  ink = 'text',
+  size = 20,
+  isFilled,
+}: IconProps): ReactElement {
   const colour = inkColour(usePalette(), ink);
   return (
     <View aria-hidden>
       <Glyph color={colour} fill={isFilled ? colour : 'none'} size={size} />
     </View>
   );
-}
+});
 
 interface DiscProps {
   icon: LucideIcon;

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/theme/palette';
@@ -15,7 +15,7 @@ interface Props {
   icon?: LucideIcon;
 }
 
-export function Tag({ text, tone = 'neutral', icon }: Props): ReactElement {
+export const Tag = memo(function Tag({ text, tone = 'neutral', icon }: Props): ReactElement {
   return (
     <View style={[styles.tag, { backgroundColor: usePalette()[tone].tint }]}>
       {icon && <Icon icon={icon} ink={tone} size={14} />}
@@ -24,7 +24,7 @@ export function Tag({ text, tone = 'neutral', icon }: Props): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

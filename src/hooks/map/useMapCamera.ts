@@ -78,11 +78,11 @@ export function useMapCamera(aspect: number): MapCamera {
     canSearchHere: hasMoved(view, stance.searched ?? aroundCentre),
     onViewChange: useCallback((seen) => setStance((now) => ({ ...now, view: seen })), []),
     searchHere: () => setStance((now) => ({ ...now, searched: view })),
-    goToUser: async () => {
+    goToUser: useCallback(async () => {
       const found = await locate({ mayAsk: true });
       setWhereabouts(found);
       if (found.position) setStance(sentTo(found.position));
       return found;
-    },
+    }, []),
   };
 }
