@@ -13,6 +13,12 @@ export function useFoodTable(): FoodTableState {
   return useSyncExternalStore(foodTable.subscribe, foodTable.getState);
 }
 
+/** True until the cached table has been read and indexed, or found to be absent. */
+export function useIsTableRestoring(): boolean {
+  const { foodTable } = useServices();
+  return useSyncExternalStore(foodTable.subscribe, () => foodTable.getState().isRestoring);
+}
+
 /** Downloads or refreshes the table, if that is due, while the screen is in view. */
 export function useFoodTableSync(): void {
   const { foodTable } = useServices();
@@ -26,7 +32,7 @@ export function useFoodTableSync(): void {
   );
 }
 
-const rateWithoutTable = createRater(null, false);
+export const rateWithoutTable = createRater(null, false);
 const raters = new WeakMap<Matcher, RatePlace>();
 
 function raterOf({ matcher, isComplete }: FoodTableState): RatePlace {

@@ -4,7 +4,7 @@ import type { Place } from '@/domain/places/types';
 import type { RatePlace } from '@/domain/rating/ratePlace';
 import { createPause } from '@/services/pause';
 
-import { useRater } from './useFoodTable';
+import { rateWithoutTable, useRater } from './useFoodTable';
 
 /**
  * After a table change, returns the previous rater until the new one has rated `places` in time
@@ -13,6 +13,10 @@ import { useRater } from './useFoodTable';
 export function useWarmedRater(places: readonly Place[]): RatePlace {
   const latestRater = useRater();
   const [warmedRater, setWarmedRater] = useState(() => latestRater);
+  // The first table applies at once, since there are no earlier scores to show meanwhile.
+  if (warmedRater === rateWithoutTable && latestRater !== rateWithoutTable) {
+    setWarmedRater(() => latestRater);
+  }
 
   useEffect(() => {
     if (warmedRater === latestRater) return;

@@ -5,11 +5,13 @@ import { distanceM, nearestFirst } from '@/domain/geo/distance';
 import { isMenuPending } from '@/domain/places/sourceIds';
 import type { Place } from '@/domain/places/types';
 import { combineLoads, type LoadState } from '@/hooks/loadState';
-import { useFoodTableSync } from '@/hooks/useFoodTable';
+import { useFoodTableSync, useIsTableRestoring } from '@/hooks/useFoodTable';
 
 import { useMenuLoad, type MenuLoad } from './useMenus';
 import { useSurvey } from './useSurvey';
 import { useSurveyWithMenus } from './useSurveyWithMenus';
+
+const NO_PLACES: Place[] = [];
 
 export interface Area {
   /** Those on every tile that the view touches, so some lie outside it. */
@@ -35,10 +37,12 @@ export function useArea(view: Bounds | null, radiusM = Infinity): Area {
 
   const menus = useMenuLoad(wantingMenus, areMenuListsIn && !isTooWide);
   const { places } = useSurveyWithMenus(survey);
+  // Withheld until the cached table is ready, so that each pin is drawn once, in its final colour.
+  const isRestoring = useIsTableRestoring();
   return {
-    places,
+    places: isRestoring ? NO_PLACES : places,
     isTooWide,
     menus,
-    load: view ? combineLoads(load, menus.load) : { ...load, isLoading: true },
+    load: view && !isRestoring ? combineLoads(load, menus.load) : { ...load, isLoading: true },
   };
 }
