@@ -1,23 +1,10 @@
 import type { Matcher } from '@/domain/matching/types';
 import { mergePlaces } from '@/domain/places/merge';
 import { sourceOf, STORE_SOURCE } from '@/domain/places/sourceIds';
-import type { Place } from '@/domain/places/types';
 import { createRater } from '@/domain/rating/ratePlace';
-import { parseBusanRow } from '@/services/providers/cities/busan';
-import { parseStoreRow } from '@/services/providers/stores';
-import { parsePlaceDetails } from '@/services/providers/tour/detailRows';
-import { parseTourRestaurantRow } from '@/services/providers/tour/restaurantRow';
 
 import type { DataSet } from '../data/dataSet';
-
-function placesWithMenus({ tour, busanFood }: DataSet): Place[] {
-  const fromTourism = tour.flatMap((row) => {
-    const place = parseTourRestaurantRow(row);
-    return place ? [{ ...place, details: parsePlaceDetails(row) }] : [];
-  });
-  const fromCities = busanFood.flatMap((row) => parseBusanRow(row) ?? []);
-  return [...fromTourism, ...fromCities].filter(({ details }) => details?.menuText);
-}
+import { parseCuratedPlaces, parseStores } from '../data/parseRecords';
 
 function share(label: string, part: number, whole: number): string {
   return `${label}: ${part} of ${whole} (${(whole && (100 * part) / whole).toFixed(1)}%)`;
@@ -26,8 +13,8 @@ function share(label: string, part: number, whole: number): string {
 /** How much of a data set the app has something to say about. */
 export function coverage(matcher: Matcher, data: DataSet): string[] {
   const rate = createRater(matcher, true);
-  const withMenus = placesWithMenus(data);
-  const stores = data.stores.flatMap((row) => parseStoreRow(row) ?? []);
+  const withMenus = parseCuratedPlaces(data).filter(({ details }) => details?.menuText);
+  const stores = parseStores(data);
   const listed = mergePlaces(withMenus, stores)
     .filter(({ sourceIds }) => sourceIds.some((id) => sourceOf(id) === STORE_SOURCE))
     .map(rate);

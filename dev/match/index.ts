@@ -3,10 +3,10 @@ import { text } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
 
 import { buildMatcher } from '@/domain/matching/buildMatcher';
-import { parseFoodRow } from '@/services/providers/nutritionRow';
 
 import { readDataSet } from '../data/dataSet';
 import { readJsonLines } from '../data/jsonLines';
+import { parseFoods } from '../data/parseRecords';
 import { answer } from './answer';
 import { coverage } from './coverage';
 import { parseQuestions } from './questions';
@@ -20,7 +20,7 @@ async function run(): Promise<string[]> {
   if (!values.data) throw new Error(USAGE);
 
   const tablePath = join(values.data, 'dishes.jsonl');
-  const foods = readJsonLines(tablePath).flatMap((row) => parseFoodRow(row) ?? []);
+  const foods = parseFoods({ dishes: readJsonLines(tablePath) });
   if (foods.length === 0) throw new Error(`${tablePath} has no usable rows.`);
   const matcher = await buildMatcher(foods, async () => {});
 
