@@ -13,7 +13,7 @@ export interface Entry {
 type Entries = Record<'menus' | 'chains' | 'table', Entry[]>;
 
 /** Every name in a data set that the app shows with a nutrition match. */
-export async function matchedEntries(data: DataSet): Promise<Entries> {
+export async function listMatchedEntries(data: DataSet): Promise<Entries> {
   const foods = parseFoods(data);
   const matcher = await buildMatcher(foods, async () => {});
 

@@ -4,7 +4,7 @@ import { glossaryName } from '@/domain/english/glossaryName';
 import { groupBy } from '@/domain/matching/collections';
 
 import { readDataSet } from '../data/dataSet';
-import { matchedEntries, type Entry } from './entries';
+import { listMatchedEntries, type Entry } from './entries';
 
 const USAGE = 'Usage: npm run -s glossary -- --data DIR';
 const TARGET_PERCENT = 85;
@@ -27,7 +27,7 @@ async function run(): Promise<void> {
   const { values } = parseArgs({ options: { data: { type: 'string' } } });
   if (!values.data) throw new Error(USAGE);
 
-  const { menus, chains, table } = await matchedEntries(readDataSet(values.data));
+  const { menus, chains, table } = await listMatchedEntries(readDataSet(values.data));
   if (menus.length === 0) throw new Error(`No menu in ${values.data} matches its dish table.`);
   const percent = report('Matched menu entries', menus);
   report('Chain products', chains);

@@ -49,7 +49,7 @@ export function useMarkers(
           isStarred: isStarred(lead.place),
         };
       }),
-    [pins, concerns, isStarred, t],
+    [pins, concerns, isStarred, getPlaceLabel, getOthersLabel],
   );
   return { pins, markers };
 }

@@ -14,7 +14,7 @@ import type { Matcher, Pause } from './types';
 type Question<Answer> = (name: string, category: Category) => Answer | null;
 
 /** Answers each name once, and one that is past the limit not at all. */
-function remembered<Answer extends object | string>(ask: Question<Answer>): Question<Answer> {
+function memoizeByName<Answer extends object | string>(ask: Question<Answer>): Question<Answer> {
   const askIn = memoize((category: Category) => memoize((name: string) => ask(name, category)));
   return (name, category) => (name.length > LIMITS.nameLength ? null : askIn(category)(name));
 }
@@ -26,9 +26,9 @@ export async function buildMatcher(
   const index = await buildFoodIndex(foods, pause);
   const book = createDishBook(index);
   return {
-    matchDish: remembered((name, category) => matchMenuName(book, name, category)),
-    findChain: remembered(createChainFinder(index.rowsByBrand)),
+    matchDish: memoizeByName((name, category) => matchMenuName(book, name, category)),
+    findChain: memoizeByName(createChainFinder(index.rowsByBrand)),
     chainMenu: memoize((brand: string) => buildChainMenu(index.rowsByBrand.get(brand) ?? [])),
-    findHint: remembered(createHintFinder(book, index.dishNames())),
+    findHint: memoizeByName(createHintFinder(book, index.dishNames())),
   };
 }
